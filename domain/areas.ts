@@ -1,0 +1,79 @@
+import { type District, DISTRICTS, type Neighbourhood, NEIGHBOURHOODS } from './barcelona';
+import { oneOf } from './rules';
+
+/** An area is a district (`d01`–`d10`) or a neighbourhood (`n01`–`n73`). */
+const areaNames = new Map([...DISTRICTS, ...NEIGHBOURHOODS].map(({ code, name }) => [code, name]));
+
+export const neighbourhoodCode = oneOf(NEIGHBOURHOODS.map(({ code }) => code));
+export const areaCode = oneOf([...areaNames.keys()]);
+
+export function areaName(code: string): string {
+  const name = areaNames.get(code) ?? code;
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}
+
+export const findNeighbourhood = (code: string) =>
+  NEIGHBOURHOODS.find((candidate) => candidate.code === code);
+
+export const neighbourhoodsIn = (area: string) =>
+  NEIGHBOURHOODS.filter(({ code, district }) => code === area || district === area);
+
+/** Names in everyday use that the official list lacks, Spanish forms included. */
+const otherNames: Record<string, string[]> = {
+  d01: ['Ciudad Vieja'],
+  d02: ['Ensanche'],
+  n02: ['Barrio Gótico', 'Gothic Quarter'],
+  n04: ['El Born', 'El Borne'],
+  n11: ['Pueblo Seco'],
+  n67: ['Villa Olímpica'],
+  n68: ['Pueblo Nuevo'],
+};
+
+const ARTICLES = new Set([
+  'el',
+  'els',
+  'la',
+  'les',
+  'los',
+  'las',
+  'l',
+  'de',
+  'del',
+  'dels',
+  'd',
+  'en',
+  'i',
+  'y',
+  'the',
+]);
+
+const foldedWords = (name: string) =>
+  name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .split(/[^a-z0-9]+/)
+    .filter(Boolean);
+
+function matches({ code, name }: District, typed: string[]): boolean {
+  const meaningful = typed.filter((word) => !ARTICLES.has(word));
+  const wanted = meaningful.length > 0 ? meaningful : typed;
+  // Joined, so that "poblesec" and "poble nou" find "Poble-sec" and "Poblenou".
+  return [name, ...(otherNames[code] ?? [])].some((candidate) => {
+    const letters = foldedWords(candidate).join('');
+    return wanted.every((word) => letters.includes(word));
+  });
+}
+
+export type AreaGroup = { district: District; neighbourhoods: Neighbourhood[] };
+
+/** Ignores accents, case, hyphens and articles. A district that matches brings all of its neighbourhoods. */
+export function searchAreas(query: string): AreaGroup[] {
+  const typed = foldedWords(query);
+  return DISTRICTS.map((district) => ({
+    district,
+    neighbourhoods: neighbourhoodsIn(district.code).filter(
+      (neighbourhood) => matches(district, typed) || matches(neighbourhood, typed),
+    ),
+  })).filter(({ neighbourhoods }) => neighbourhoods.length > 0);
+}
