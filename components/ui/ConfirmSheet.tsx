@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View, StyleSheet } from 'react-native';
+
+import { colors, space } from '@/constants/theme';
+import { useT } from '@/lib/i18n';
+
+import { Txt } from './Txt';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+type Props = {
+  open: boolean;
+  title: string;
+  text?: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  onClose: () => void;
+  danger?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+  children?: ReactNode;
+};
+
+export function ConfirmSheet({
+  text,
+  confirmLabel,
+  onConfirm,
+  danger,
+  busy,
+  disabled,
+  children,
+  ...sheet
+}: Props) {
+  const t = useT();
+  const footer = (
+    <View style={styles.buttons}>
+      <Button label={t('common.cancel')} kind="outlined" onPress={sheet.onClose} style={styles.half} />
+      <Button
+        label={confirmLabel}
+        kind={danger ? 'danger' : 'filled'}
+        onPress={onConfirm}
+        busy={busy}
+        disabled={disabled}
+        style={styles.half}
+      />
+    </View>
+  );
+  return (
+    <Sheet {...sheet} footer={footer}>
+      {text ? <Txt color={colors.secondary}>{text}</Txt> : null}
+      {children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.md },
+  half: { flex: 1, paddingHorizontal: space.sm },
+});

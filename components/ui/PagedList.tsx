@@ -1,0 +1,60 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { View, StyleSheet, ActivityIndicator } from 'react-native';
+
+import { colors, space } from '@/constants/theme';
+
+import { Placeholders } from './Placeholders';
+import { LoadFailure } from './LoadFailure';
+
+type Props<T> = Omit<FlashListProps<T>, 'data'> & {
+  query: PagedQuery;
+  /** `query.items`, or rows made from them; undefined until the first page arrives. */
+  rows: readonly T[] | undefined;
+  empty: ReactElement;
+};
+
+const Gap = () => <View style={styles.gap} />;
+
+export function PagedList<T>({ query, rows, empty, ...list }: Props<T>) {
+  const [pulled, setPulled] = useState(false);
+  const unloaded = query.error ? (
+    <LoadFailure error={query.error} onRetry={query.refetch} />
+  ) : (
+    <Placeholders />
+  );
+  return (
+    <FlashList
+      data={rows}
+      ListEmptyComponent={rows ? empty : unloaded}
+      ListFooterComponent={
+        query.isFetchNextPageError ? (
+          <LoadFailure error={query.error} onRetry={query.fetchNextPage} />
+        ) : query.isFetchingNextPage ? (
+          <ActivityIndicator aria-hidden color={colors.brand} style={styles.more} />
+        ) : null
+      }
+      ItemSeparatorComponent={Gap}
+      contentContainerStyle={styles.content}
+      showsVerticalScrollIndicator={false}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={1}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+      }}
+      refreshing={pulled}
+      onRefresh={() => {
+        setPulled(true);
+        void query.refetch().finally(() => setPulled(false));
+      }}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.end },
+  gap: { height: space.md },
+  more: { padding: space.lg },
+});

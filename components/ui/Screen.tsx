@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View, StyleSheet } from 'react-native';
+
+import { colors, space } from '@/constants/theme';
+import { useTopInset } from '@/hooks/useTopInset';
+
+type Props = {
+  /** A `TopBar`, `PageTitle` or other header, which handles the top inset itself. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Off for a screen that brings its own list. */
+  scroll?: boolean;
+  children: ReactNode;
+};
+
+export function Screen({ header, footer, scroll = true, children }: Props) {
+  const top = useTopInset();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, !header && { paddingTop: top }]}>
+      {header}
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={space.end}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          tabIndex={0}
+          contentContainerStyle={[styles.content, { paddingBottom: space.end + bottom }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        children
+      )}
+      {footer ? <View style={[styles.footer, { paddingBottom: space.md + bottom }]}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1, gap: space.lg, padding: space.gutter },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+  },
+});
