@@ -1,0 +1,3 @@
+import { desk as english } from '../en/desk';
+
+export const desk: typeof english = english;
