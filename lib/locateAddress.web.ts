@@ -1,0 +1,2 @@
+/** A browser has no geocoder. */
+export const locateAddress = async () => null;
