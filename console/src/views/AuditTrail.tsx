@@ -1,0 +1,20 @@
+import type { AuditEntry } from '../../../domain/api/review';
+import { inWords, moment } from '../format';
+import { useList } from '../hooks';
+import { Rows } from '../ui/Rows';
+
+export function AuditTrail() {
+  const entries = useList<AuditEntry>('/review/audit');
+  return (
+    <Rows list={entries} label="Audit log" empty="Decisions and document reads will be listed here.">
+      {({ id, action, actorEmail, subjectEmail, detail, createdAt }) => (
+        <li key={id} className="card entry">
+          <strong>{[inWords(action), subjectEmail, detail].filter(Boolean).join(' · ')}</strong>
+          <small>
+            {actorEmail ?? 'System'} · {moment(createdAt)}
+          </small>
+        </li>
+      )}
+    </Rows>
+  );
+}
