@@ -1,0 +1,107 @@
+import { coveredPercent } from '../../../domain/fit';
+import { DAY_MINUTES, SLOT_MINUTES, toMinutes, WEEK_DAYS, type WeekRange } from '../../../domain/week';
+import { addAll, type Bits, type BitTable, forEachSeat, intersect, setBit, subtract } from './bits';
+import type { WeekSpans } from './listedJob';
+
+const WEEK_SLOTS = (WEEK_DAYS.length * DAY_MINUTES) / SLOT_MINUTES;
+/** Runs of 1, 2, 4, 8 and 16 half hours. */
+const RUN_LEVELS = 5;
+
+/** A student's availability, laid out so that a shift's cover takes two look-ups. */
+export class FreeTime {
+  /** Free minutes in the week before each half hour. */
+  private readonly before: number[] = new Array<number>(WEEK_SLOTS + 2).fill(0);
+
+  constructor(availability: readonly WeekRange[]) {
+    for (const { day, start, end } of availability) {
+      const slotAfter = (clock: string) => (day * DAY_MINUTES + toMinutes(clock)) / SLOT_MINUTES + 1;
+      this.before.fill(SLOT_MINUTES, slotAfter(start), slotAfter(end));
+    }
+    for (let slot = 1; slot < this.before.length; slot++) this.before[slot]! += this.before[slot - 1]!;
+  }
+
+  isFree(slot: number): boolean {
+    return this.before[slot + 1]! > this.before[slot]!;
+  }
+
+  percentOf(spans: WeekSpans): number {
+    let covered = 0;
+    let total = 0;
+    for (let at = 0; at < spans.length; at += 2) {
+      covered += this.freeUntil(spans[at + 1]!) - this.freeUntil(spans[at]!);
+      total += spans[at + 1]! - spans[at]!;
+    }
+    return coveredPercent(covered, total);
+  }
+
+  private freeUntil(minute: number): number {
+    const slot = Math.floor(minute / SLOT_MINUTES);
+    return this.before[slot]! + (this.isFree(slot) ? minute % SLOT_MINUTES : 0);
+  }
+}
+
+/** Whether the advert has so few minutes in some half hour that missing them still rounds to 100%. */
+function canRoundUp(spans: WeekSpans): boolean {
+  let total = 0;
+  let smallest = SLOT_MINUTES;
+  for (let at = 0; at < spans.length; at += 2) {
+    const [start, end] = [spans[at]!, spans[at + 1]!];
+    total += end - start;
+    smallest = Math.min(
+      smallest,
+      end - start,
+      SLOT_MINUTES - (start % SLOT_MINUTES),
+      end % SLOT_MINUTES || SLOT_MINUTES,
+    );
+  }
+  return coveredPercent(total - smallest, total) === 100;
+}
+
+/** For each run of half hours, the adverts with a shift in it. A busy stretch is then a union of a few runs. */
+export class FitSets {
+  private readonly runs: number;
+  private readonly rounders: number;
+
+  constructor(
+    private readonly table: BitTable,
+    private readonly spansAt: readonly WeekSpans[],
+  ) {
+    this.runs = table.reserve(RUN_LEVELS * WEEK_SLOTS);
+    this.rounders = table.reserve(1);
+  }
+
+  mark(seat: number, on: boolean): void {
+    const spans = this.spansAt[seat]!;
+    setBit(this.table.row(this.rounders), seat, on && canRoundUp(spans));
+    for (let at = 0; at < spans.length; at += 2) {
+      const first = Math.floor(spans[at]! / SLOT_MINUTES);
+      const end = Math.ceil(spans[at + 1]! / SLOT_MINUTES);
+      for (let level = 0; level < RUN_LEVELS; level++) {
+        for (let slot = Math.max(0, first + 1 - (1 << level)); slot < end; slot++) {
+          setBit(this.run(level, slot), seat, on);
+        }
+      }
+    }
+  }
+
+  /** Those of `candidates` whose overlap is 100%. */
+  fitting(candidates: Bits, freeTime: FreeTime): Bits {
+    const clashing = this.table.borrow();
+    for (let start = 0, end = 0; start < WEEK_SLOTS; start = ++end) {
+      while (end < WEEK_SLOTS && !freeTime.isFree(end)) end++;
+      if (end === start) continue;
+      const level = Math.min(RUN_LEVELS - 1, 31 - Math.clz32(end - start));
+      const lastRun = end - (1 << level);
+      for (let slot = start; slot < lastRun; slot += 1 << level) addAll(clashing, this.run(level, slot));
+      addAll(clashing, this.run(level, lastRun));
+    }
+    forEachSeat(intersect(this.table.borrow(), clashing, this.table.row(this.rounders)), (seat) => {
+      setBit(clashing, seat, freeTime.percentOf(this.spansAt[seat]!) < 100);
+    });
+    return subtract(clashing, candidates, clashing);
+  }
+
+  private run(level: number, slot: number): Bits {
+    return this.table.row(this.runs + level * WEEK_SLOTS + slot);
+  }
+}

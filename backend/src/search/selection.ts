@@ -1,0 +1,110 @@
+import { type Facets, type JobFilters, START_PRESETS } from '../../../domain/api/adverts';
+import { neighbourhoodsIn } from '../../../domain/areas';
+import { NEIGHBOURHOODS } from '../../../domain/barcelona';
+import { JOB_TYPES } from '../../../domain/jobTypes';
+import { WEEK_DAYS } from '../../../domain/week';
+import { addAll, type Bits, countShared, firstSeat, intersect } from './bits';
+import type { FreeTime } from './fitSets';
+import type { Seating } from './seating';
+import { ANY_START, type StartRange, toStartRange } from './startSets';
+
+const PRESET_RANGES = Object.entries(START_PRESETS).map(
+  ([name, bounds]) => [name, toStartRange(bounds)] as const,
+);
+
+/** The adverts that pass each filter of one search. A filter that is not in use has no set. */
+export class Selection {
+  readonly matches: Bits;
+  readonly fitting: Bits;
+  readonly total: number;
+
+  private readonly visible: Bits;
+  private readonly days: readonly number[];
+  private readonly startsByDay: Bits[];
+  private readonly when: Bits | undefined;
+  private readonly where: Bits | undefined;
+  private readonly what: Bits | undefined;
+  private readonly fit: Bits | undefined;
+
+  constructor(
+    private readonly seating: Seating,
+    filters: JobFilters,
+    freeTime: FreeTime | null,
+    hiddenOwners: readonly string[],
+  ) {
+    const { day, type, neighbourhood, startFrom, startTo } = filters;
+    const range = toStartRange(filters);
+    seating.table.reclaim();
+    this.visible = seating.allExcept(hiddenOwners);
+    this.fitting = freeTime ? seating.fits.fitting(this.visible, freeTime) : seating.table.borrow();
+    this.days = day?.length ? day : WEEK_DAYS;
+    this.startsByDay = WEEK_DAYS.map((each) => seating.starts.on(each, range));
+
+    if (day?.length || startFrom || startTo)
+      this.when = this.anyOf(this.days.map((each) => this.startsByDay[each]!));
+    if (type?.length) this.what = this.anyOf(type.map((each) => seating.ofType(each)));
+    if (neighbourhood?.length) {
+      const chosen = new Set(neighbourhood.flatMap(neighbourhoodsIn));
+      this.where = this.anyOf([...chosen].map(({ code }) => seating.inNeighbourhood(code)));
+    }
+    if (filters.fitsMe) this.fit = this.fitting;
+    this.matches = this.allOf(this.when, this.where, this.what, this.fit);
+    this.total = this.count(this.matches);
+  }
+
+  facets(): Facets {
+    const { when, where, what, fit, seating } = this;
+    const anyTime = when ? this.allOf(where, what, fit) : this.matches;
+    const anywhere = where ? this.allOf(when, what, fit) : this.matches;
+    const anyType = what ? this.allOf(when, where, fit) : this.matches;
+    const anyFit = fit ? this.allOf(when, where, what) : this.matches;
+    const startingIn = (range: StartRange) =>
+      countShared(anyTime, this.anyOf(this.days.map((day) => seating.starts.on(day, range))));
+    return {
+      day: Object.fromEntries(this.startsByDay.map((starts, day) => [day, countShared(anyTime, starts)])),
+      type: Object.fromEntries(JOB_TYPES.map((type) => [type, countShared(anyType, seating.ofType(type))])),
+      neighbourhood: this.countByArea(anywhere),
+      start: Object.fromEntries(PRESET_RANGES.map(([name, range]) => [name, startingIn(range)])),
+      fitsMe: countShared(anyFit, this.fitting),
+      without: {
+        day: when ? countShared(anyTime, this.anyOf(this.startsByDay)) : this.total,
+        start: when ? startingIn(ANY_START) : this.total,
+        neighbourhood: this.count(anywhere),
+        type: this.count(anyType),
+        fitsMe: this.count(anyFit),
+        all: this.count(this.visible),
+      },
+    };
+  }
+
+  private countByArea(seats: Bits): Facets['neighbourhood'] {
+    const { neighbourhoodAt } = this.seating;
+    const tally = NEIGHBOURHOODS.map(() => 0);
+    for (let word = 0; word < seats.length; word++) {
+      for (let ones = seats[word]!; ones !== 0; ones &= ones - 1)
+        tally[neighbourhoodAt[firstSeat(word, ones)]!]!++;
+    }
+    const counts: Record<string, number> = {};
+    NEIGHBOURHOODS.forEach(({ code, district }, at) => {
+      if (!tally[at]) return;
+      counts[code] = tally[at];
+      counts[district] = (counts[district] ?? 0) + tally[at];
+    });
+    return counts;
+  }
+
+  private count(seats: Bits): number {
+    return countShared(seats, seats);
+  }
+
+  private anyOf(sets: Bits[]): Bits {
+    return sets.length === 1 ? sets[0]! : sets.reduce(addAll, this.seating.table.borrow());
+  }
+
+  private allOf(...sets: (Bits | undefined)[]): Bits {
+    return sets.reduce<Bits>(
+      (kept, set) => (set ? intersect(this.seating.table.borrow(), kept, set) : kept),
+      this.visible,
+    );
+  }
+}
