@@ -1,0 +1,69 @@
+import { Tabs } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/Icon';
+import { colors, type, wash } from '@/constants/theme';
+import type { Role } from '@/domain/statuses';
+import { useBadges } from '@/hooks/useBadges';
+import { useT } from '@/lib/i18n';
+
+const tabs = {
+  student: [
+    { route: 'jobs', title: 'jobs', icon: 'search', badge: null },
+    { route: 'applications', title: 'applications', icon: 'document-text', badge: 'applications' },
+    { route: 'messages', title: 'messages', icon: 'chatbubbles', badge: 'messages' },
+    { route: 'profile', title: 'profile', icon: 'person', badge: null },
+  ],
+  business: [
+    { route: 'adverts', title: 'adverts', icon: 'megaphone', badge: null },
+    { route: 'applicants', title: 'applicants', icon: 'people', badge: 'applications' },
+    { route: 'inbox', title: 'messages', icon: 'chatbubbles', badge: 'messages' },
+    { route: 'business', title: 'business', icon: 'storefront', badge: null },
+  ],
+} as const;
+
+export function RoleTabs({ side }: { side: Role }) {
+  const t = useT();
+  const badges = useBadges();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.brand,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: type.tiny,
+        tabBarLabelPosition: 'below-icon',
+        tabBarBadgeStyle: styles.count,
+        tabBarStyle: [styles.bar, { height: 64 + bottom }],
+      }}
+    >
+      {tabs[side].map(({ route, title, icon, badge }) => {
+        const count = badge ? badges[badge] : 0;
+        return (
+          <Tabs.Screen
+            key={route}
+            name={route}
+            options={{
+              title: t(`common.tab.${title}`),
+              tabBarBadge: count > 99 ? '99+' : count || undefined,
+              tabBarIcon: ({ color, focused }) => (
+                <View style={[styles.patch, focused && styles.lit]}>
+                  <Icon name={focused ? icon : `${icon}-outline`} size={22} color={color} />
+                </View>
+              ),
+            }}
+          />
+        );
+      })}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: 4, backgroundColor: colors.page, borderTopColor: colors.outline, elevation: 0 },
+  patch: { width: 36, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
+  lit: { backgroundColor: wash(colors.sage, 0.15) },
+  count: { backgroundColor: colors.brand, color: colors.onDark, fontSize: 11 },
+});

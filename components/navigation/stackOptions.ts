@@ -1,0 +1,7 @@
+import { colors } from '@/constants/theme';
+
+export const stackOptions = {
+  headerShown: false,
+  animation: 'slide_from_right',
+  contentStyle: { backgroundColor: colors.page },
+} as const;
