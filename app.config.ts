@@ -1,0 +1,69 @@
+import type { ExpoConfig } from 'expo/config';
+
+const ID = 'app.studentparttimejob';
+const FOREST = '#345635';
+const androidMapKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
+const config: ExpoConfig = {
+  name: 'Student Part Time Job',
+  slug: 'student-part-time-job',
+  version: '1.0.0',
+  scheme: 'studentparttimejob',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: ID,
+    // The device holds cached applications and chats.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: FOREST,
+    },
+    blockedPermissions: [
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'DOWNLOAD_WITHOUT_NOTIFICATION',
+      'ACCESS_FINE_LOCATION',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  extra: { hasAndroidMapKey: Boolean(androidMapKey) },
+  plugins: [
+    'expo-router',
+    'expo-web-browser',
+    ['expo-localization', { supportedLocales: ['en', 'es', 'ca'] }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: FOREST }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/mark.png', color: FOREST }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Take a photo of your ID, your proof of studies or your business.',
+        photosPermission: 'Choose a photo of your ID, your proof of studies or your business.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Place your business’s address on the map.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
+    '@react-native-community/datetimepicker',
+    '@config-plugins/react-native-blob-util',
+    '@config-plugins/react-native-pdf',
+  ],
+  // Only the web build lives under a path; the phone's links start at the scheme.
+  experiments: { typedRoutes: true, reactCompiler: true, baseUrl: process.env.WEB_BASE_URL },
+};
+
+export default config;
