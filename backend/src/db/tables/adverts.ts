@@ -1,0 +1,1 @@
+export type AdvertTables = Record<never, never>;

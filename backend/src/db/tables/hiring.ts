@@ -1,0 +1,1 @@
+export type HiringTables = Record<never, never>;

@@ -1,0 +1,56 @@
+import { Router } from 'express';
+
+import { signInRules, signUpRules } from '../../../domain/accountRules';
+import type { ServiceFacts } from '../../../domain/api/accounts';
+import { limits } from '../../../domain/limits';
+import { text } from '../../../domain/rules';
+import type { Context } from '../context';
+import { jsonBody } from '../middleware/baseApp';
+import { anonymousLimit, failedSignInLimit, signUpLimit } from '../middleware/rateLimits';
+import { validate } from '../middleware/validate';
+import { addAccount, checkCredentials } from '../services/accounts';
+import { redeemSignInCode } from '../services/oneTimeCodes';
+import { endSession, refreshSession, startSession } from '../services/sessions';
+
+const secret = text(limits.shortText);
+
+export function authRoutes(context: Context) {
+  const { config } = context;
+  const router = Router();
+  // The browser's pages share these counts with the app's own forms.
+  const guards = { signUp: signUpLimit(config), signIn: failedSignInLimit(config) };
+  router.use('/auth', anonymousLimit(config), jsonBody);
+
+  router.get('/auth/about', (_req, res) => {
+    const { operatorContact, referencePayPerHour, documentRetentionDays } = config;
+    res.json({ operatorContact, referencePayPerHour, documentRetentionDays } satisfies ServiceFacts);
+  });
+
+  router.post('/auth/register', guards.signUp, async (req, res) => {
+    const user = await addAccount(context, await validate(req.body, signUpRules));
+    res.status(201).json(await startSession(context, user));
+  });
+
+  async function identify(body?: { code?: unknown }) {
+    if (body?.code === undefined) return checkCredentials(context, await validate(body, signInRules));
+    const { code, codeVerifier } = await validate(body, { code: secret, codeVerifier: secret });
+    return redeemSignInCode(context, code, codeVerifier);
+  }
+
+  router.post('/auth/login', guards.signIn, async (req, res) => {
+    res.json(await startSession(context, await identify(req.body)));
+  });
+
+  router.post('/auth/refresh', async (req, res) => {
+    const { refreshToken } = await validate(req.body, { refreshToken: secret });
+    res.json(await refreshSession(context, refreshToken));
+  });
+
+  router.post('/auth/logout', async (req, res) => {
+    const { refreshToken } = await validate(req.body, { refreshToken: secret });
+    await endSession(context, refreshToken);
+    res.sendStatus(204);
+  });
+
+  return router;
+}

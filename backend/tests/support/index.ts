@@ -1,0 +1,4 @@
+export * from './client';
+export * from './people';
+export * from './samples';
+export * from './server';

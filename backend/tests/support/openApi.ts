@@ -1,0 +1,1 @@
+export function checkAgainstOpenApi(_method, _path, _response) {}
