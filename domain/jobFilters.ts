@@ -1,4 +1,10 @@
-import { type Facets, type FilterGroup, type JobFilters, START_PRESETS, type StartPreset } from './api/adverts';
+import {
+  type Facets,
+  type FilterGroup,
+  type JobFilters,
+  START_PRESETS,
+  type StartPreset,
+} from './api/adverts';
 import { findNeighbourhood, neighbourhoodsIn } from './areas';
 import { DISTRICTS } from './barcelona';
 
@@ -18,7 +24,9 @@ export const toggled = <T>(list: readonly T[] | undefined, value: T): T[] =>
 /** Drops what filters nothing, so that one search has one cache entry however it was reached. */
 export const tidyFilters = (filters: JobFilters): JobFilters =>
   Object.fromEntries(
-    Object.entries(filters).filter(([, value]) => (Array.isArray(value) ? value.length > 0 : value && value !== 'fit')),
+    Object.entries(filters).filter(([, value]) =>
+      Array.isArray(value) ? value.length > 0 : value && value !== 'fit',
+    ),
   );
 
 export const activeGroups = (filters: JobFilters) =>
@@ -31,7 +39,9 @@ export function withoutGroup(filters: JobFilters, group: FilterGroup | 'all'): J
 }
 
 export const chosenPreset = ({ startFrom, startTo }: JobFilters) =>
-  PRESET_NAMES.find((name) => START_PRESETS[name].startFrom === startFrom && START_PRESETS[name].startTo === startTo);
+  PRESET_NAMES.find(
+    (name) => START_PRESETS[name].startFrom === startFrom && START_PRESETS[name].startTo === startTo,
+  );
 
 /** The single filters whose removal gives jobs, most jobs first; then removing them all, if that gives more. */
 export function waysOut(filters: JobFilters, without: Facets['without']) {
@@ -39,7 +49,9 @@ export function waysOut(filters: JobFilters, without: Facets['without']) {
     .map((group) => ({ group, count: without[group] }))
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count);
-  return without.all > (ways[0]?.count ?? 0) ? [...ways, { group: 'all' as const, count: without.all }] : ways;
+  return without.all > (ways[0]?.count ?? 0)
+    ? [...ways, { group: 'all' as const, count: without.all }]
+    : ways;
 }
 
 const membersOf = (area: string) => neighbourhoodsIn(area).map(({ code }) => code);

@@ -1,4 +1,12 @@
-import { GRID_START, mergeRanges, SLOT_MINUTES, SLOTS_PER_DAY, toClock, WEEK_DAYS, type WeekRange } from './week';
+import {
+  GRID_START,
+  mergeRanges,
+  SLOT_MINUTES,
+  SLOTS_PER_DAY,
+  toClock,
+  WEEK_DAYS,
+  type WeekRange,
+} from './week';
 import { findClashes } from './fit';
 
 /** One half hour of the availability grid; slot 0 starts at 07:00. */

@@ -11,5 +11,9 @@ type Props = {
 };
 
 export function AvailabilityGrid({ value, onChange, shifts }: Props) {
-  return onChange ? <WeekEditor value={value} onChange={onChange} /> : <WeekPicture value={value} shifts={shifts} />;
+  return onChange ? (
+    <WeekEditor value={value} onChange={onChange} />
+  ) : (
+    <WeekPicture value={value} shifts={shifts} />
+  );
 }

@@ -14,7 +14,13 @@ import { SLOTS_PER_DAY, WEEK_DAYS, type WeekRange } from '@/domain/week';
 import { useWeekWords } from '@/hooks/useWeekWords';
 import { useT } from '@/lib/i18n';
 
-type StepperProps = { label: string; slot: number; min: number; max: number; onChange: (slot: number) => void };
+type StepperProps = {
+  label: string;
+  slot: number;
+  min: number;
+  max: number;
+  onChange: (slot: number) => void;
+};
 
 function SlotStepper({ label, slot, min, max, onChange }: StepperProps) {
   const t = useT();
@@ -23,16 +29,31 @@ function SlotStepper({ label, slot, min, max, onChange }: StepperProps) {
       <Txt color={colors.secondary} style={styles.grow}>
         {label}
       </Txt>
-      <IconButton icon="remove" label={t('jobs.grid.earlier', { label })} disabled={slot <= min} onPress={() => onChange(slot - 1)} />
+      <IconButton
+        icon="remove"
+        label={t('jobs.grid.earlier', { label })}
+        disabled={slot <= min}
+        onPress={() => onChange(slot - 1)}
+      />
       <Txt kind="bar" aria-live="polite">
         {slotStart(slot)}
       </Txt>
-      <IconButton icon="add" label={t('jobs.grid.later', { label })} disabled={slot >= max} onPress={() => onChange(slot + 1)} />
+      <IconButton
+        icon="add"
+        label={t('jobs.grid.later', { label })}
+        disabled={slot >= max}
+        onPress={() => onChange(slot + 1)}
+      />
     </View>
   );
 }
 
-type Props = { day: number; week: readonly WeekRange[]; onChange: (week: WeekRange[]) => void; onClose: () => void };
+type Props = {
+  day: number;
+  week: readonly WeekRange[];
+  onChange: (week: WeekRange[]) => void;
+  onClose: () => void;
+};
 
 /** Edits one day without gestures, and copies it to others. */
 export function DaySheet({ day, week, onChange, onClose }: Props) {
@@ -49,16 +70,36 @@ export function DaySheet({ day, week, onChange, onClose }: Props) {
           <Txt kind="heading" color={colors.brand} style={styles.grow}>
             {words.times(range)}
           </Txt>
-          <IconButton icon="trash-outline" label={t('jobs.remove', { name: words.times(range) })} onPress={() => onChange(removeRanges(week, [range]))} />
+          <IconButton
+            icon="trash-outline"
+            label={t('jobs.remove', { name: words.times(range) })}
+            onPress={() => onChange(removeRanges(week, [range]))}
+          />
         </View>
       ))}
       <SlotStepper label={t('jobs.grid.from')} slot={from} min={0} max={until - 1} onChange={setFrom} />
-      <SlotStepper label={t('jobs.grid.until')} slot={until} min={from + 1} max={SLOTS_PER_DAY} onChange={setUntil} />
-      <Button kind="outlined" label={t('jobs.grid.add', { times: words.times(added) })} onPress={() => onChange(addRanges(week, [added]))} />
+      <SlotStepper
+        label={t('jobs.grid.until')}
+        slot={until}
+        min={from + 1}
+        max={SLOTS_PER_DAY}
+        onChange={setUntil}
+      />
+      <Button
+        kind="outlined"
+        label={t('jobs.grid.add', { times: words.times(added) })}
+        onPress={() => onChange(addRanges(week, [added]))}
+      />
       <Txt kind="heading">{t('jobs.grid.copyTo')}</Txt>
       <ChipRow>
         {WEEK_DAYS.filter((other) => other !== day).map((other) => (
-          <Chip key={other} label={words.shortDay(other)} spokenLabel={words.day(other)} chosen={targets.includes(other)} onPress={() => setTargets(toggled(targets, other))} />
+          <Chip
+            key={other}
+            label={words.shortDay(other)}
+            spokenLabel={words.day(other)}
+            chosen={targets.includes(other)}
+            onPress={() => setTargets(toggled(targets, other))}
+          />
         ))}
       </ChipRow>
       <Button

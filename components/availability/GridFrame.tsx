@@ -6,7 +6,12 @@ import { colors } from '@/constants/theme';
 import { slotStart, SLOTS } from '@/domain/slots';
 import { SLOTS_PER_DAY, WEEK_DAYS } from '@/domain/week';
 
-type Props = { slotHeight: number; slotsPerLabel: number; dayHeading: (day: number) => ReactNode; children: ReactNode };
+type Props = {
+  slotHeight: number;
+  slotsPerLabel: number;
+  dayHeading: (day: number) => ReactNode;
+  children: ReactNode;
+};
 
 const HOURS_WIDTH = 38;
 
@@ -26,7 +31,13 @@ export function GridFrame({ slotHeight, slotsPerLabel, dayHeading, children }: P
           {[...SLOTS, SLOTS_PER_DAY]
             .filter((slot) => slot % slotsPerLabel === 0)
             .map((slot) => (
-              <Txt key={slot} kind="tiny" color={colors.muted} maxFontSizeMultiplier={1.1} style={[styles.hour, { top: slot * slotHeight - 7 }]}>
+              <Txt
+                key={slot}
+                kind="tiny"
+                color={colors.muted}
+                maxFontSizeMultiplier={1.1}
+                style={[styles.hour, { top: slot * slotHeight - 7 }]}
+              >
                 {slotStart(slot)}
               </Txt>
             ))}

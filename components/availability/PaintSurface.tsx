@@ -21,7 +21,12 @@ export function PaintSurface({ value, onChange }: Props) {
   useScrollLock(surface, stroke !== null);
   const week = stroke ? paintStroke(value, stroke.from, stroke.to) : value;
   return (
-    <View ref={surface} aria-hidden testID="paint-surface" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      ref={surface}
+      aria-hidden
+      testID="paint-surface"
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={styles.days}>
           {WEEK_DAYS.map((day) => (
@@ -37,7 +42,8 @@ export function PaintSurface({ value, onChange }: Props) {
         // The finger covers the cell, so its times float above it.
         <View style={[styles.readout, { top: (stroke.to.slot - 4) * SLOT_HEIGHT }]}>
           <Txt kind="label" color={colors.onDark}>
-            {slotStart(Math.min(stroke.from.slot, stroke.to.slot))}–{slotStart(Math.max(stroke.from.slot, stroke.to.slot) + 1)}
+            {slotStart(Math.min(stroke.from.slot, stroke.to.slot))}–
+            {slotStart(Math.max(stroke.from.slot, stroke.to.slot) + 1)}
           </Txt>
         </View>
       )}

@@ -16,7 +16,12 @@ export const SlotCell = memo(function SlotCell({ day, slot, free }: Cell & { fre
 });
 
 const styles = StyleSheet.create({
-  cell: { height: SLOT_HEIGHT, backgroundColor: colors.field, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.card },
+  cell: {
+    height: SLOT_HEIGHT,
+    backgroundColor: colors.field,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.card,
+  },
   endOfHour: { borderBottomWidth: 2 },
   free: { backgroundColor: colors.brand },
 });

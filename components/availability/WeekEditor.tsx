@@ -44,7 +44,12 @@ export function WeekEditor({ value, onChange }: Props) {
         {PRESETS.map((name) => {
           const chosen = findClashes(WEEK_PRESETS[name], value).length === 0;
           return (
-            <Chip key={name} label={t(`jobs.grid.presets.${name}`)} chosen={chosen} onPress={() => change((chosen ? removeRanges : addRanges)(value, WEEK_PRESETS[name]))} />
+            <Chip
+              key={name}
+              label={t(`jobs.grid.presets.${name}`)}
+              chosen={chosen}
+              onPress={() => change((chosen ? removeRanges : addRanges)(value, WEEK_PRESETS[name]))}
+            />
           );
         })}
       </ChipRow>
@@ -53,8 +58,18 @@ export function WeekEditor({ value, onChange }: Props) {
           <Txt kind="heading" aria-live="polite" style={styles.grow}>
             {t('jobs.grid.total', { hours: words.hours(value) })}
           </Txt>
-          <IconButton icon="arrow-undo-outline" label={t('jobs.grid.undo')} disabled={past.length === 0} onPress={undo} />
-          <IconButton icon="trash-outline" label={t('jobs.grid.clear')} disabled={value.length === 0} onPress={() => change([])} />
+          <IconButton
+            icon="arrow-undo-outline"
+            label={t('jobs.grid.undo')}
+            disabled={past.length === 0}
+            onPress={undo}
+          />
+          <IconButton
+            icon="trash-outline"
+            label={t('jobs.grid.clear')}
+            disabled={value.length === 0}
+            onPress={() => change([])}
+          />
         </View>
         <Txt kind="caption" color={colors.muted}>
           {t('jobs.grid.hint')}
@@ -63,7 +78,12 @@ export function WeekEditor({ value, onChange }: Props) {
           slotHeight={SLOT_HEIGHT}
           slotsPerLabel={2}
           dayHeading={(day) => (
-            <Pressable role="button" aria-label={t('jobs.grid.editDay', { day: words.day(day) })} onPress={() => setOpenDay(day)} style={({ pressed }) => [styles.heading, pressed && styles.pressed]}>
+            <Pressable
+              role="button"
+              aria-label={t('jobs.grid.editDay', { day: words.day(day) })}
+              onPress={() => setOpenDay(day)}
+              style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
+            >
               <Txt kind="tiny" color={colors.brand} maxFontSizeMultiplier={1.2}>
                 {words.shortDay(day)}
               </Txt>
@@ -78,7 +98,13 @@ export function WeekEditor({ value, onChange }: Props) {
         {WEEK_DAYS.map((day) => {
           const times = rangesOn(value, day).map(words.times).join(', ') || t('jobs.grid.notFree');
           return (
-            <Pressable key={day} role="button" aria-label={`${words.day(day)}: ${times}`} onPress={() => setOpenDay(day)} style={({ pressed }) => [styles.line, styles.day, pressed && styles.pressed]}>
+            <Pressable
+              key={day}
+              role="button"
+              aria-label={`${words.day(day)}: ${times}`}
+              onPress={() => setOpenDay(day)}
+              style={({ pressed }) => [styles.line, styles.day, pressed && styles.pressed]}
+            >
               <Txt kind="strong">{words.day(day)}</Txt>
               <Txt kind="small" color={colors.secondary} style={[styles.grow, styles.times]}>
                 {times}
@@ -88,7 +114,9 @@ export function WeekEditor({ value, onChange }: Props) {
           );
         })}
       </Card>
-      {openDay !== null && <DaySheet day={openDay} week={value} onChange={change} onClose={() => setOpenDay(null)} />}
+      {openDay !== null && (
+        <DaySheet day={openDay} week={value} onChange={change} onClose={() => setOpenDay(null)} />
+      )}
     </View>
   );
 }
@@ -99,7 +127,12 @@ const styles = StyleSheet.create({
   list: { gap: 0, padding: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grow: { flex: 1 },
-  heading: { minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: corner.chip },
+  heading: {
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.chip,
+  },
   day: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md, borderRadius: corner.control },
   times: { textAlign: 'right' },
   pressed: { backgroundColor: colors.field },

@@ -20,7 +20,14 @@ const offsetOf = (clock: string) => (Math.max(0, toMinutes(clock) - GRID_START) 
 function Blocks({ ranges, look }: { ranges: WeekRange[]; look: StyleProp<ViewStyle> }) {
   return ranges.map(({ start, end }) => (
     // A shift that ends before the grid starts still shows, as a sliver at the top.
-    <View key={start} style={[styles.block, look, { top: offsetOf(start), height: Math.max(4, offsetOf(end) - offsetOf(start)) }]} />
+    <View
+      key={start}
+      style={[
+        styles.block,
+        look,
+        { top: offsetOf(start), height: Math.max(4, offsetOf(end) - offsetOf(start)) },
+      ]}
+    />
   ));
 }
 
@@ -32,7 +39,9 @@ export function WeekPicture({ value, shifts = [] }: Props) {
     { name: t('jobs.grid.shift'), ranges: shifts, look: styles.shift },
     { name: t('jobs.grid.clash'), ranges: findClashes(shifts, value), look: styles.clash },
   ].filter(({ ranges }) => ranges.length > 0);
-  const spoken = layers.map(({ name, ranges }) => `${name}: ${ranges.map(words.range).join(', ')}`).join('. ');
+  const spoken = layers
+    .map(({ name, ranges }) => `${name}: ${ranges.map(words.range).join(', ')}`)
+    .join('. ');
   return (
     <View accessible role="img" aria-label={spoken} testID="week-picture" style={styles.picture}>
       <GridFrame
@@ -75,7 +84,13 @@ const styles = StyleSheet.create({
   block: { position: 'absolute', left: 0, right: 0, borderRadius: 4 },
   free: { backgroundColor: colors.faint },
   shift: { marginHorizontal: 3, borderWidth: 2, borderColor: colors.forest, backgroundColor: colors.brand },
-  clash: { marginHorizontal: 3, borderWidth: 2, borderStyle: 'dashed', borderColor: colors.amber, backgroundColor: statusLooks.applied.tile },
+  clash: {
+    marginHorizontal: 3,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.amber,
+    backgroundColor: statusLooks.applied.tile,
+  },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },
   key: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   swatch: { width: 14, height: 14, borderRadius: 4 },

@@ -44,7 +44,8 @@ export function usePainting(width: number, onStroke: (from: Cell, to: Cell) => v
     setStroke(null);
   };
 
-  const painting = (pan: PanGesture) => pan.runOnJS(true).maxPointers(1).onBegin(begin).onStart(reach).onUpdate(reach).onEnd(finish);
+  const painting = (pan: PanGesture) =>
+    pan.runOnJS(true).maxPointers(1).onBegin(begin).onStart(reach).onUpdate(reach).onEnd(finish);
 
   const drags = dragScrolls
     ? [
@@ -52,7 +53,13 @@ export function usePainting(width: number, onStroke: (from: Cell, to: Cell) => v
         Gesture.Pan().activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP]),
       ]
     : [Gesture.Pan().minDistance(SLOP / 2)];
-  const tap = Gesture.Tap().withTestId('tap').runOnJS(true).maxDistance(SLOP).onBegin(begin).onStart(reach).onEnd(finish);
+  const tap = Gesture.Tap()
+    .withTestId('tap')
+    .runOnJS(true)
+    .maxDistance(SLOP)
+    .onBegin(begin)
+    .onStart(reach)
+    .onEnd(finish);
 
   return { stroke, gesture: Gesture.Race(...drags.map(painting), tap) };
 }

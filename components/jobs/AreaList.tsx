@@ -27,7 +27,9 @@ export function AreaList({ isChosen, onPick, multiple, counts, shortcut }: Props
     const name = district ? t('jobs.areas.whole', { name: areaName(code) }) : areaName(code);
     const count = counts && (counts[code] ?? 0);
     const chosen = isChosen(code);
-    const marks = multiple ? (['square-outline', 'checkbox'] as const) : (['radio-button-off', 'radio-button-on'] as const);
+    const marks = multiple
+      ? (['square-outline', 'checkbox'] as const)
+      : (['radio-button-off', 'radio-button-on'] as const);
     return (
       <Pressable
         key={code}
@@ -51,7 +53,13 @@ export function AreaList({ isChosen, onPick, multiple, counts, shortcut }: Props
   return (
     // The height stays as the list narrows, so that the search box does not move while she types.
     <View style={[styles.list, { minHeight: height }]}>
-      <Input label={t('jobs.areas.search')} icon="search" autoCorrect={false} value={search} onChangeText={setSearch} />
+      <Input
+        label={t('jobs.areas.search')}
+        icon="search"
+        autoCorrect={false}
+        value={search}
+        onChangeText={setSearch}
+      />
       {search ? null : shortcut}
       {groups.length === 0 && <Txt color={colors.secondary}>{t('jobs.areas.none')}</Txt>}
       {groups.map(({ district, neighbourhoods }) => (
@@ -72,7 +80,14 @@ export function AreaList({ isChosen, onPick, multiple, counts, shortcut }: Props
 
 const styles = StyleSheet.create({
   list: { gap: space.md },
-  option: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET, paddingHorizontal: space.sm, borderRadius: corner.chip },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.sm,
+    borderRadius: corner.chip,
+  },
   tinted: { backgroundColor: colors.field },
   name: { flex: 1 },
 });

@@ -27,7 +27,11 @@ export function NeighbourhoodField({ value, onChange, error }: Props) {
         role="button"
         aria-label={`${label}: ${shown}`}
         onPress={() => setOpen(true)}
-        style={({ pressed }) => [styles.box, !!error && { borderColor: colors.error }, pressed && { opacity: 0.85 }]}
+        style={({ pressed }) => [
+          styles.box,
+          !!error && { borderColor: colors.error },
+          pressed && { opacity: 0.85 },
+        ]}
       >
         <Icon name="location-outline" size={18} color={colors.muted} />
         <Txt color={value ? colors.ink : colors.muted} style={styles.value}>
@@ -35,7 +39,7 @@ export function NeighbourhoodField({ value, onChange, error }: Props) {
         </Txt>
         <Icon name="chevron-down" size={18} color={colors.muted} />
       </Pressable>
-      <FieldError text={error} />
+      <FieldError message={error} />
       <Sheet open={open} title={label} onClose={() => setOpen(false)}>
         <AreaList
           isChosen={(code) => code === value}
