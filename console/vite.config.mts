@@ -5,7 +5,11 @@ const beside = (path: string) => new URL(path, import.meta.url);
 
 export default defineConfig({
   base: '/console/',
-  build: { outDir: '../dist/console', emptyOutDir: true, rolldownOptions: { checks: { moduleLevelDirective: false } } },
+  build: {
+    outDir: '../dist/console',
+    emptyOutDir: true,
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
+  },
   plugins: [
     {
       // pdf.js fetches these by name, for scans in JPEG 2000 or JBIG2 and for fonts that a PDF leaves out.

@@ -92,6 +92,6 @@ export type AuditEntry = {
   action: string;
   actorEmail: string | null;
   subjectEmail: string | null;
-  detail: string | null;
+  details: Record<string, string | number | null>;
   createdAt: Instant;
 };
