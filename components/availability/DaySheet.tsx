@@ -95,7 +95,7 @@ export function DaySheet({ day, week, onChange, onClose }: Props) {
         {WEEK_DAYS.filter((other) => other !== day).map((other) => (
           <Chip
             key={other}
-            label={words.shortDay(other)}
+            label={words.dayShort(other)}
             spokenLabel={words.day(other)}
             chosen={targets.includes(other)}
             onPress={() => setTargets(toggled(targets, other))}

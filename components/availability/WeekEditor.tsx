@@ -85,7 +85,7 @@ export function WeekEditor({ value, onChange }: Props) {
               style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
             >
               <Txt kind="tiny" color={colors.brand} maxFontSizeMultiplier={1.2}>
-                {words.shortDay(day)}
+                {words.dayShort(day)}
               </Txt>
               <Icon name="chevron-down" size={12} color={colors.brand} />
             </Pressable>

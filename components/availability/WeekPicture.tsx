@@ -49,7 +49,7 @@ export function WeekPicture({ value, shifts = [] }: Props) {
         slotsPerLabel={4}
         dayHeading={(day) => (
           <Txt kind="tiny" center color={colors.secondary} maxFontSizeMultiplier={1.2}>
-            {words.shortDay(day)}
+            {words.dayShort(day)}
           </Txt>
         )}
       >

@@ -24,7 +24,7 @@ export function ActiveFilters({ filters, onChange }: FilterProps) {
   for (const code of neighbourhood)
     chips.push([areaName(code), { ...filters, neighbourhood: toggled(neighbourhood, code) }]);
   for (const kind of type)
-    chips.push([t(`common.jobTypes.${kind}`), { ...filters, type: toggled(type, kind) }]);
+    chips.push([t(`common.jobType.${kind}`), { ...filters, type: toggled(type, kind) }]);
   if (sort) chips.push([t(`jobs.filters.sorts.${sort}`), { ...filters, sort: undefined }]);
 
   // A district and one of its neighbourhoods can share a name, but are never chosen together.

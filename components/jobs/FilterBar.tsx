@@ -42,7 +42,7 @@ export function FilterBar({ filters, facets, onChange, panelOpen, onTogglePanel 
           return (
             <Chip
               key={day}
-              label={words.shortDay(day)}
+              label={words.dayShort(day)}
               spokenLabel={count === undefined ? words.day(day) : `${words.day(day)}, ${count}`}
               count={count}
               chosen={!!filters.day?.includes(day)}
@@ -65,7 +65,7 @@ export function FilterBar({ filters, facets, onChange, panelOpen, onTogglePanel 
             pill
             key={type}
             emoji={jobLooks[type].emoji}
-            label={t(`common.jobTypes.${type}`)}
+            label={t(`common.jobType.${type}`)}
             count={facets && (facets.type[type] ?? 0)}
             chosen={!!filters.type?.includes(type)}
             onPress={() => onChange({ ...filters, type: toggled(filters.type, type) })}

@@ -85,7 +85,7 @@ export function FilterPanel({ filters, facets, onChange, total, home }: Props) {
           <Button
             label={
               total === undefined
-                ? t('jobs.filters.done')
+                ? t('common.done')
                 : t('jobs.filters.show', { jobs: t('jobs.count', { count: total }) })
             }
             onPress={() => setPicking(false)}
@@ -105,7 +105,7 @@ export function FilterPanel({ filters, facets, onChange, total, home }: Props) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: space.sm, padding: space.md, marginBottom: space.md },
+  panel: { gap: space.sm, padding: space.md },
   option: { flexGrow: 1, paddingHorizontal: space.sm },
   clear: { alignSelf: 'flex-end' },
 });

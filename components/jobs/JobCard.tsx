@@ -33,8 +33,8 @@ export function JobCard({ job, availability, now }: Props) {
     ...nextShifts(job.shifts, now).slice(0, SHIFTS_SHOWN).map(words.upcoming),
     ...(hidden > 0 ? [t('jobs.moreShifts', { count: hidden })] : []),
   ].join(' · ');
-  const pay = format.payPerHour(job.payPerHour);
-  const kind = t(`common.jobTypes.${job.type}`);
+  const pay = format.pay(job.payPerHour);
+  const kind = t(`common.jobType.${job.type}`);
   const hours = t('jobs.hoursAWeek', { hours: words.hours(job.shifts) });
   const spoken = [
     job.title,

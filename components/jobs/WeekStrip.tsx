@@ -23,7 +23,7 @@ export function WeekStrip({ days }: { days: DayFit[] }) {
         return (
           <View key={day} style={[styles.day, { backgroundColor: fill }]}>
             <Txt kind="tiny" color={ink} maxFontSizeMultiplier={1.2}>
-              {words.shortDay(day)}
+              {words.dayShort(day)}
             </Txt>
             {icon && <Icon name={icon} size={13} color={ink} />}
           </View>

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Txt } from '@/components/ui/Txt';
+import { colors, space } from '@/constants/theme';
+import type { JobDetail } from '@/domain/api/adverts';
+import { areaName } from '@/domain/areas';
+import { placeOf } from '@/domain/jobPlace';
+import { useT } from '@/lib/i18n';
+
+import { JobMap } from './JobMap';
+
+/** The part of Job detail that a card's data lacks. */
+export function JobStory({ job }: { job: JobDetail }) {
+  const t = useT();
+  const { business } = job;
+  const place = placeOf(job);
+  return (
+    <>
+      <Card emoji="📝" title={t('jobs.detail.about')}>
+        <Txt selectable color={colors.secondary}>
+          {job.description}
+        </Txt>
+      </Card>
+      {job.questions.length > 0 && (
+        <Card emoji="💬" title={t('jobs.detail.questions')}>
+          {job.questions.map((question, index) => (
+            <Txt key={index} color={colors.secondary}>
+              {index + 1}. {question}
+            </Txt>
+          ))}
+        </Card>
+      )}
+      <Card emoji="📍" title={t('jobs.detail.where')}>
+        <View style={styles.business}>
+          <Avatar name={business.name} size={50} />
+          <Txt kind="bar" style={styles.name}>
+            {business.name}
+          </Txt>
+        </View>
+        {business.neighbourhood !== job.neighbourhood && (
+          <Txt color={colors.secondary}>
+            {t('jobs.detail.elsewhere', { name: areaName(job.neighbourhood) })}
+          </Txt>
+        )}
+        <Txt selectable color={colors.secondary}>
+          {business.address}
+        </Txt>
+        {place && <JobMap place={place} />}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  business: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  name: { flex: 1 },
+});

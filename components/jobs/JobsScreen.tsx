@@ -1,0 +1,87 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { PagedList } from '@/components/ui/PagedList';
+import { PageTitle } from '@/components/ui/PageTitle';
+import { Screen } from '@/components/ui/Screen';
+import { Txt } from '@/components/ui/Txt';
+import { colors, corner, space } from '@/constants/theme';
+import type { Job, JobFilters } from '@/domain/api/adverts';
+import { useCityNow } from '@/hooks/useCityNow';
+import { useJobFilters, useJobSearch } from '@/hooks/useJobs';
+import { useMe } from '@/hooks/useMe';
+import { useT } from '@/lib/i18n';
+
+import { FilterBar } from './FilterBar';
+import { FilterPanel } from './FilterPanel';
+import { Freshness } from './Freshness';
+import { JobCard } from './JobCard';
+import { NoJobs } from './NoJobs';
+
+export function JobsScreen() {
+  const t = useT();
+  const student = useMe()?.student;
+  const now = useCityNow();
+  const [filters, setFilters] = useJobFilters();
+  const search = useJobSearch(filters);
+  const [panelOpen, setPanelOpen] = useState(false);
+  const list = useRef<FlashListRef<Job>>(null);
+  const total = search.firstPage?.total;
+
+  const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+  const filtering = {
+    filters,
+    facets: search.firstPage?.facets,
+    onChange: (next: JobFilters) => {
+      setFilters(next);
+      toTop();
+    },
+  };
+  const togglePanel = () => {
+    setPanelOpen(!panelOpen);
+    toTop();
+  };
+
+  const tally = search.isPlaceholderData ? (
+    <ActivityIndicator aria-label={t('common.loading')} color={colors.brand} />
+  ) : total === undefined ? null : (
+    <Txt kind="label" color={colors.brand} testID="job-total" aria-live="polite" style={styles.total}>
+      {t('jobs.count', { count: total })}
+    </Txt>
+  );
+
+  return (
+    <Screen scroll={false} header={<PageTitle title={t('jobs.title')} action={tally} />}>
+      <FilterBar {...filtering} panelOpen={panelOpen} onTogglePanel={togglePanel} />
+      <PagedList
+        {...{ ref: list }}
+        testID="job-list"
+        query={search}
+        // An empty list from the last filters would offer ways out with the wrong counts.
+        rows={search.isPlaceholderData && total === 0 ? undefined : search.items}
+        keyExtractor={(job) => job.id}
+        renderItem={({ item }) => <JobCard job={item} availability={student?.availability ?? []} now={now} />}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {panelOpen && <FilterPanel {...filtering} total={total} home={student?.neighbourhood} />}
+            <Freshness query={search} />
+            <View />
+          </View>
+        }
+        empty={<NoJobs {...filtering} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: {
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: corner.round,
+    backgroundColor: colors.field,
+  },
+  header: { gap: space.md },
+});

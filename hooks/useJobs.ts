@@ -1,0 +1,57 @@
+import { type InfiniteData, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import type { Me } from '@/domain/api/accounts';
+import type { JobFilters, JobPage } from '@/domain/api/adverts';
+import { tidyFilters } from '@/domain/jobFilters';
+import { fetchJob, saveAvailability, searchJobs } from '@/services/jobs';
+
+import type { Form } from './useForm';
+import { meKey } from './useMe';
+import { useOnline } from './useOnline';
+import { usePagedQuery } from './usePagedQuery';
+import { useStored } from './useStored';
+import { useWrite } from './useWrite';
+
+const NO_FILTERS: JobFilters = {};
+
+export function useJobFilters() {
+  const [filters, store] = useStored('jobFilters', NO_FILTERS);
+  return [filters, (next: JobFilters) => store(tidyFilters(next))] as const;
+}
+
+export function useJobSearch(filters: JobFilters) {
+  const online = useOnline();
+  return usePagedQuery({
+    queryKey: ['jobs', filters],
+    fetchPage: (cursor, signal) => searchJobs(filters, cursor, signal),
+    persist: true,
+    // Offline no new list is coming, and the last one would pass for this filter's.
+    keepPrevious: online,
+  });
+}
+
+/** `card` is what a list already knows of the job, to show until its details arrive. */
+export function useJob(id: string) {
+  const client = useQueryClient();
+  const detail = useQuery({ queryKey: ['job', id], queryFn: () => fetchJob(id), meta: { persist: true } });
+  const card = client
+    .getQueryCache()
+    .findAll({ queryKey: ['jobs'] })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(({ state }) => (state.data as InfiniteData<JobPage> | undefined)?.pages ?? [])
+    .flatMap(({ items }) => items)
+    .find((job) => job.id === id);
+  return { detail, card };
+}
+
+export function useSaveAvailability(form: Form, onSaved: () => void) {
+  const client = useQueryClient();
+  return useWrite(saveAvailability, {
+    form,
+    refresh: ['jobs', 'job', 'applications', 'application'],
+    onDone: (student) => {
+      client.setQueryData<Me>(meKey, (me) => me && { ...me, student });
+      onSaved();
+    },
+  });
+}
