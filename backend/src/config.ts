@@ -69,3 +69,6 @@ export function readConfig(env: Record<string, string | undefined>) {
   if (faults.length > 0) throw new OperatorError(faults.join('\n'));
   return config;
 }
+
+export const urlOf = ({ host, port }: Pick<Config, 'host' | 'port'>) =>
+  `http://${host.includes(':') ? `[${host}]` : host}:${port}`;

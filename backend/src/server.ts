@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
 import { createApp } from './app';
-import type { Config } from './config';
+import { type Config, urlOf } from './config';
 import type { Context } from './context';
 import { connectDatabase } from './db/connection';
 import { openLog } from './log';
@@ -54,7 +54,7 @@ export async function startServer(config: Config) {
     throw new OperatorError(`Can't listen there; check HOST and PORT. ${error.message}`);
   });
   const { port } = httpServer.address() as AddressInfo;
-  const url = `http://${config.host.includes(':') ? `[${config.host}]` : config.host}:${port}`;
+  const url = urlOf({ host: config.host, port });
   const firstReviewer = await ensureFirstReviewer(context);
   return { url, app, context, firstReviewer, close };
 }

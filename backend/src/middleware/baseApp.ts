@@ -15,6 +15,8 @@ export function createBaseApp(config: Config) {
   app.set('query parser', (query: string | null) => parse((query ?? '').replace(/(\[\]|%5B%5D)=/gi, '=')));
   app.use(
     helmet({
+      // The sign-in window has to reach the app that opened it.
+      crossOriginOpenerPolicy: false,
       contentSecurityPolicy: {
         useDefaults: false,
         directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },

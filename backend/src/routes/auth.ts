@@ -11,6 +11,7 @@ import { validate } from '../middleware/validate';
 import { addAccount, checkCredentials } from '../services/accounts';
 import { redeemSignInCode } from '../services/oneTimeCodes';
 import { endSession, refreshSession, startSession } from '../services/sessions';
+import { authPageRoutes } from './authPages';
 
 const secret = text(limits.shortText);
 
@@ -52,5 +53,5 @@ export function authRoutes(context: Context) {
     res.sendStatus(204);
   });
 
-  return router;
+  return router.use(authPageRoutes(context, guards));
 }

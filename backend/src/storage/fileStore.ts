@@ -1,6 +1,9 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
+/** Uploads stop short of a full disk, which leaves the database room to go on. */
+const RESERVED_BYTES = 128 * 2 ** 20;
+
 export type FileStore = {
   /** Resolves once the bytes would survive a power cut. */
   put(key: string, bytes: Uint8Array): Promise<void>;
@@ -21,6 +24,10 @@ export async function openDiskStore(folder: string): Promise<FileStore> {
   return {
     remove,
     async put(key, bytes) {
+      const { bavail, bsize } = await fs.statfs(folder);
+      if (bavail * bsize < RESERVED_BYTES) {
+        throw Object.assign(new Error(`The disk that holds ${folder} is full.`), { code: 'ENOSPC' });
+      }
       try {
         await fs.writeFile(pathOf(key), bytes, { mode: 0o600, flush: true });
       } catch (error) {
