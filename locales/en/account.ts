@@ -1,5 +1,4 @@
 export const account = {
-  appName: 'Student Part Time Job',
   tagline: 'Work in Barcelona that fits around your classes',
   fitTitle: 'Fits your week',
   fitText: 'Exact shifts and pay, checked against your free hours.',
@@ -14,7 +13,6 @@ export const account = {
   signIn: 'Sign in',
   signInText: 'Good to see you again.',
   inBrowser: 'Continue in browser',
-  browserFailed: 'The browser sign-in did not finish. Try again.',
   toRegister: 'New here? Create an account',
   toSignIn: 'I already have an account',
   email: 'Email',
@@ -28,7 +26,6 @@ export const account = {
   business: 'Business',
   businessText: 'I have shifts to cover.',
   roleFixed: 'You can’t change this later.',
-  next: 'Continue',
   step: 'Step %{step} of %{steps}',
   submit: 'Submit for review',
   aboutYou: 'About you',
@@ -65,7 +62,6 @@ export const account = {
   replaceFile: 'Replace: %{file}',
   uploading: 'Uploading… %{percent}%',
   uploadFailed: 'The upload failed. Check your connection.',
-  tryAgain: 'Try again',
   camera: 'Take a photo',
   photos: 'Choose from photos',
   files: 'Choose a file',
@@ -84,7 +80,8 @@ export const account = {
   resubmit: 'Save and resubmit',
   save: 'Save changes',
   saved: 'Changes saved',
-  recheckTitle: 'This needs a new check',
+  discardTitle: 'Discard your changes?',
+  discard: 'Discard',
   studentRecheck:
     'A new name, university, ID or proof of studies goes back to our team. You can’t apply until they approve it.',
   businessRecheck:
@@ -93,7 +90,6 @@ export const account = {
   editBusiness: 'Edit business',
   replaceCv: 'Replace CV',
   availability: 'Availability',
-  freeHours: '%{hours} h a week',
   blocked: 'Blocked list',
   hiddenChats: 'Hidden chats',
   language: 'Language',
@@ -102,7 +98,6 @@ export const account = {
   currentPassword: 'Current password',
   newPassword: 'New password',
   passwordChanged: 'Password changed',
-  signOut: 'Sign out',
   deleteAccount: 'Delete account',
   deleteForGood: 'Delete for good',
   deleteBare: 'Your account and anything that you uploaded are erased. This can’t be undone.',
@@ -134,6 +129,6 @@ export const account = {
     safety:
       'You can report or block anyone. Our team may take down an advert or suspend an account for spam, harassment, fake details or unsafe work.',
     dataTitle: 'City data',
-    data: 'Districts and neighbourhoods come from the Ajuntament de Barcelona’s open data (CC BY 4.0).',
+    data: 'Districts and neighbourhoods come from Ajuntament de Barcelona / CartoBCN (CC-BY).',
   },
 };

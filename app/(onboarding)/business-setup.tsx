@@ -1,0 +1,1 @@
+export { BusinessSetup as default } from '@/components/account/BusinessSetup';

@@ -1,0 +1,1 @@
+export { RoleChoice as default } from '@/components/account/RoleChoice';

@@ -1,0 +1,1 @@
+export { StudentSetup as default } from '@/components/account/StudentSetup';

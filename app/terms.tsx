@@ -1,0 +1,5 @@
+import { LegalPage } from '@/components/account/LegalPage';
+
+export default function TermsRoute() {
+  return <LegalPage page="terms" />;
+}
