@@ -14,6 +14,7 @@ import { digest, randomSecret } from '../services/sessions';
 import { nullIfMissing } from '../storage/fileStore';
 import { type TaskRequest, tasks } from './tasks';
 
+const REFUSED = 422;
 const host = '127.0.0.1';
 const addressFile = ({ dataDir }: Config) => path.join(dataDir, 'operator.json');
 
@@ -25,7 +26,7 @@ export async function openOperatorChannel(context: Context, ownUrl: string) {
       const { task, argument } = (await json(req)) as TaskRequest;
       res.end(await tasks[task](context, argument, ownUrl));
     } catch (error) {
-      res.writeHead(400).end((error as Error).message);
+      res.writeHead(REFUSED).end((error as Error).message);
     }
   });
   await once(server.listen(0, host), 'listening');
@@ -45,8 +46,9 @@ export async function askRunningServer(config: Config, task: TaskRequest) {
   const call = request({ host, port, method: 'POST', agent: false, headers: { authorization: secret } });
   try {
     const [reply] = (await once(call.end(JSON.stringify(task)), 'response')) as [IncomingMessage];
-    if (reply.statusCode !== 200) throw new OperatorError(await text(reply));
-    return await text(reply);
+    const answer = await text(reply);
+    if (reply.statusCode === REFUSED) throw new OperatorError(answer);
+    return reply.statusCode === 200 ? answer : null;
   } catch (error) {
     // A server that was killed leaves its file behind.
     if ((error as NodeJS.ErrnoException).code === 'ECONNREFUSED') return null;
