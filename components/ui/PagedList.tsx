@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type Ref, useState } from 'react';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { View, StyleSheet, ActivityIndicator } from 'react-native';
 
@@ -13,6 +13,7 @@ type Props<T> = Omit<FlashListProps<T>, 'data'> & {
   /** `query.items`, or rows made from them; undefined until the first page arrives. */
   rows: readonly T[] | undefined;
   empty: ReactElement;
+  ref?: Ref<FlashListRef<T>>;
 };
 
 const Gap = () => <View style={styles.gap} />;
