@@ -10,8 +10,9 @@ export const listOwnAdverts = async (cursor: string | undefined, signal: AbortSi
 
 export const fetchOwnAdvert = async (id: string) => (await http.get<OwnAdvert>(pathOf(id))).data;
 
-export const postAdvert = (body: AdvertBody) => http.post('/adverts', body);
+export const postAdvert = async (body: AdvertBody) => (await http.post<OwnAdvert>('/adverts', body)).data;
 
-export const changeAdvert = (id: string, changes: Partial<AdvertBody>) => http.patch(pathOf(id), changes);
+export const changeAdvert = async (id: string, changes: Partial<AdvertBody>) =>
+  (await http.patch<OwnAdvert>(pathOf(id), changes)).data;
 
 export const deleteDraft = (id: string) => http.delete(pathOf(id));

@@ -91,7 +91,6 @@ export const desk: typeof english = {
     title: 'Candidats',
     all: 'Tots els anuncis',
     more: 'Més anuncis',
-    fresh: 'Nous',
     fit: 'Encaixa un %{percent} %',
     emptyTitle: 'Encara no hi ha candidats',
     emptyText: 'Aquí veuràs qui s’inscriu als teus anuncis publicats.',

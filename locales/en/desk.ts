@@ -87,7 +87,6 @@ export const desk = {
     title: 'Applicants',
     all: 'All adverts',
     more: 'More adverts',
-    fresh: 'New',
     fit: '%{percent}% fit',
     emptyTitle: 'No applicants yet',
     emptyText: 'Students who apply to your live adverts show up here.',

@@ -92,7 +92,6 @@ export const desk: typeof english = {
     title: 'Candidatos',
     all: 'Todos los anuncios',
     more: 'Más anuncios',
-    fresh: 'Nuevos',
     fit: 'Encaja un %{percent} %',
     emptyTitle: 'Aún no hay candidatos',
     emptyText: 'Aquí verás a quienes se inscriban en tus anuncios publicados.',

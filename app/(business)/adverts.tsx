@@ -1,0 +1,1 @@
+export { AdvertList as default } from '@/components/adverts/AdvertList';

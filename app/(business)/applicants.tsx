@@ -1,0 +1,1 @@
+export { ApplicantList as default } from '@/components/applications/ApplicantList';

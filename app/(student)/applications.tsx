@@ -1,0 +1,1 @@
+export { ApplicationList as default } from '@/components/applications/ApplicationList';

@@ -1,0 +1,1 @@
+export { AdvertScreen as default } from '@/components/adverts/AdvertScreen';
