@@ -1,0 +1,20 @@
+import { colors } from '@/constants/theme';
+
+export type MessageFieldProps = {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+  /** Enter, in a browser. A phone's return key breaks the line. */
+  onSubmit: () => void;
+};
+
+export const fieldLook = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: 48,
+  maxHeight: 120,
+  borderRadius: 24,
+  fontSize: 15,
+  color: colors.chat.text,
+  backgroundColor: colors.card,
+};
