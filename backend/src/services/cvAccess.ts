@@ -1,5 +1,19 @@
-import type { Context } from '../context';
+import { sql } from 'kysely';
 
-export async function businessMayReadCv(_context: Context, _businessUserId: string, _studentId: string) {
-  return false;
+import type { Context } from '../context';
+import { partiesBlocked } from './hiringSql';
+
+export async function businessMayReadCv({ db }: Context, businessUserId: string, studentId: string) {
+  const application = await db
+    .selectFrom('applications')
+    .innerJoin('businesses', 'businesses.id', 'applications.business_id')
+    .select('applications.id')
+    .where('owner_id', '=', businessUserId)
+    .where('student_id', '=', studentId)
+    .where('status', 'not in', ['rejected', 'withdrawn'])
+    .where('restricted', '=', false)
+    .where(sql<boolean>`not ${partiesBlocked}`)
+    .limit(1)
+    .executeTakeFirst();
+  return application !== undefined;
 }

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+
+import { createAdapter } from '@socket.io/postgres-adapter';
+import pg from 'pg';
+import type { Server } from 'socket.io';
+
+import type { Context } from '../context';
+import type { Signal } from './events';
+import { BEAT_MS, watchForMissedEvents } from './missedEvents';
+
+const GATHER_MS = 25;
+const RELAY_EVENT = 'relay';
+
+type Handlers = { onSignal(signal: Signal): void; onMissed(): void };
+type Envelope = { from: string; number: number; last: boolean; signals: string };
+
+/**
+ * Carries signals to the other processes on this database. They go in batches, because every NOTIFY is a
+ * commit that takes a lock on the whole database server.
+ */
+export function openRelay(io: Server, { config, log }: Context, { onSignal, onMissed }: Handlers) {
+  // One connection listens and one publishes, so neither waits behind requests.
+  const pool = new pg.Pool({
+    connectionString: config.databaseUrl ?? undefined,
+    max: 2,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+  });
+  const report = (err: unknown) => log.debug({ err }, 'relay between processes failed');
+  pool.on('error', report);
+  // The adapter never gives back a listening connection that has died.
+  const held = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => held.add(client));
+  pool.on('release', (_error, client) => held.delete(client));
+  pool.on('connect', (client) => {
+    client.on('error', report);
+    client.once('end', () => setImmediate(() => held.has(client) && client.release(true)));
+  });
+  io.adapter(createAdapter(pool, { errorHandler: report }));
+  // One publication at a time keeps large events, which go through a table, in order with small ones.
+  const { client } = io.of('/').adapter as unknown as {
+    client: { publish(message: unknown): Promise<void> };
+  };
+  const publish = client.publish.bind(client);
+  let publishing = Promise.resolve();
+  client.publish = (message) => (publishing = publishing.then(() => publish(message)).catch(report));
+
+  const from = randomUUID();
+  const watch = watchForMissedEvents();
+  let number = 0;
+  let waiting: Signal[] = [];
+  let gathering: NodeJS.Timeout | undefined;
+
+  function flush(last = false) {
+    clearTimeout(gathering);
+    gathering = undefined;
+    const envelope: Envelope = { from, number: ++number, last, signals: JSON.stringify(waiting) };
+    waiting = [];
+    io.serverSideEmit(RELAY_EVENT, envelope);
+  }
+
+  io.on(RELAY_EVENT, (envelope: Envelope) => {
+    watch.hear(envelope.from, envelope.number);
+    if (envelope.last) watch.forget(envelope.from);
+    (JSON.parse(envelope.signals) as Signal[]).forEach(onSignal);
+  });
+
+  const beat = setInterval(() => {
+    flush();
+    if (watch.sweep()) onMissed();
+  }, BEAT_MS);
+
+  return {
+    pass(signal: Signal) {
+      waiting.push(signal);
+      gathering ??= setTimeout(flush, GATHER_MS);
+    },
+    async close() {
+      clearInterval(beat);
+      flush(true);
+      await publishing;
+      await io.of('/').adapter.close();
+      await publishing;
+      await pool.end();
+    },
+  };
+}
