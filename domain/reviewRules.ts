@@ -12,13 +12,13 @@ export const EVIDENCE_MESSAGES = 20;
 export const rejectionReason = text(limits.note);
 
 export const decisionRules = {
-  verification: oneOf(['verified', 'rejected']),
+  verification: oneOf(['verified', 'rejected'] as const),
   rejectReason: nullable(rejectionReason),
   revision: integer(0, 2 ** 31 - 1),
 };
 
 export const resolutionRules = {
-  state: oneOf(['actioned', 'dismissed']),
+  state: oneOf(['actioned', 'dismissed'] as const),
   action: nullable(oneOf(REPORT_ACTIONS)),
 };
 
