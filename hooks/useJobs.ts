@@ -1,12 +1,11 @@
 import { type InfiniteData, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { Me } from '@/domain/api/accounts';
 import type { JobFilters, JobPage } from '@/domain/api/adverts';
 import { tidyFilters } from '@/domain/jobFilters';
 import { fetchJob, saveAvailability, searchJobs } from '@/services/jobs';
 
+import { updateMe } from './updateMe';
 import type { Form } from './useForm';
-import { meKey } from './useMe';
 import { useOnline } from './useOnline';
 import { usePagedQuery } from './usePagedQuery';
 import { useStored } from './useStored';
@@ -45,12 +44,11 @@ export function useJob(id: string) {
 }
 
 export function useSaveAvailability(form: Form, onSaved: () => void) {
-  const client = useQueryClient();
   return useWrite(saveAvailability, {
     form,
     refresh: ['jobs', 'job', 'applications', 'application'],
     onDone: (student) => {
-      client.setQueryData<Me>(meKey, (me) => me && { ...me, student });
+      updateMe({ student });
       onSaved();
     },
   });

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
@@ -7,6 +8,7 @@ import { colors, space } from '@/constants/theme';
 import type { JobDetail } from '@/domain/api/adverts';
 import { areaName } from '@/domain/areas';
 import { placeOf } from '@/domain/jobPlace';
+import { usePhoto } from '@/hooks/usePhoto';
 import { useT } from '@/lib/i18n';
 
 import { JobMap } from './JobMap';
@@ -15,6 +17,7 @@ import { JobMap } from './JobMap';
 export function JobStory({ job }: { job: JobDetail }) {
   const t = useT();
   const { business } = job;
+  const photo = usePhoto(business.photoKey);
   const place = placeOf(job);
   return (
     <>
@@ -34,7 +37,11 @@ export function JobStory({ job }: { job: JobDetail }) {
       )}
       <Card emoji="📍" title={t('jobs.detail.where')}>
         <View style={styles.business}>
-          <Avatar name={business.name} size={50} />
+          {photo ? (
+            <Image source={{ uri: photo }} accessibilityLabel={business.name} style={styles.photo} />
+          ) : (
+            <Avatar name={business.name} size={50} />
+          )}
           <Txt kind="bar" style={styles.name}>
             {business.name}
           </Txt>
@@ -55,5 +62,6 @@ export function JobStory({ job }: { job: JobDetail }) {
 
 const styles = StyleSheet.create({
   business: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  photo: { width: 50, height: 50, borderRadius: 25 },
   name: { flex: 1 },
 });

@@ -55,7 +55,7 @@ export function JobsScreen() {
     <Screen scroll={false} header={<PageTitle title={t('jobs.title')} action={tally} />}>
       <FilterBar {...filtering} panelOpen={panelOpen} onTogglePanel={togglePanel} />
       <PagedList
-        {...{ ref: list }}
+        ref={list}
         testID="job-list"
         query={search}
         // An empty list from the last filters would offer ways out with the wrong counts.
