@@ -7,16 +7,7 @@ import { sql } from 'kysely';
 
 import { embeddedHousekeeping } from '../src/jobs/schedule';
 import { recordAudit } from '../src/services/audit';
-import {
-  freshData,
-  newUser,
-  ok,
-  PASSWORD,
-  runCommand,
-  signIn,
-  spawnServer,
-  startTestServer,
-} from './support';
+import { freshData, newUser, ok, runCommand, signIn, spawnServer, startTestServer } from './support';
 
 test('every commit is synced to disk, reads are not, and housekeeping runs', async (t) => {
   const { context, close } = await startTestServer();
@@ -64,13 +55,15 @@ test(
       ...env,
       NODE_OPTIONS: '--require ./backend/tests/support/fullDisk.cjs',
     });
-    t.after(() => server.stop().then(discard));
+    t.after(() => server.stop('SIGKILL').then(discard));
     const user = await newUser(server);
 
     const marker = path.join(env.DATA_DIR, 'FULL');
     fs.writeFileSync(marker, '');
     // The process is on its way out, so on a busy machine the connection may drop before the answer.
-    const { status } = await user.put('/me/push-token', { pushToken: 'late' }).catch(() => ({ status: 503 }));
+    const { status } = await user
+      .post('/auth/logout', { refreshToken: user.refreshToken })
+      .catch(() => ({ status: 503 }));
     assert.ok([503, 507].includes(status), String(status));
 
     // It must neither hang nor answer from a database that has stopped.

@@ -99,6 +99,7 @@ export async function spawnServer(env) {
   return {
     url,
     output,
+    finished,
     pid: child.pid,
     anonymous: apiClient(url),
     stop(signal = 'SIGTERM') {
