@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { BusinessCase, ReviewCase, StudentCase } from '../../../domain/api/review';
 import { areaName } from '../../../domain/areas';
+import { common } from '../../../locales/en/common';
 import { inWords, moment } from '../format';
 import { Facts } from '../ui/Facts';
 import { DocumentViewer } from './DocumentViewer';
@@ -48,7 +49,12 @@ export function BusinessSheet({ business, announce }: { business: BusinessCase; 
     <div className="sheet">
       <TypedDetails
         subject={business}
-        facts={{ 'Tax ID': taxId, Type: inWords(type), Address: address, 'Contact’s role': contactRole }}
+        facts={{
+          'Tax ID': taxId,
+          Type: common.jobType[type],
+          Address: address,
+          'Contact’s role': contactRole,
+        }}
       >
         <Verdict
           path={`/review/businesses/${business.id}`}

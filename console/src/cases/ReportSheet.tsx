@@ -1,5 +1,6 @@
 import type { AdvertCopy, ReportCase, Resolution } from '../../../domain/api/review';
 import { areaName } from '../../../domain/areas';
+import { common } from '../../../locales/en/common';
 import { inWords, moment, nameOrDeleted } from '../format';
 import { useChange } from '../hooks';
 import { Confirmed } from '../ui/Confirmed';
@@ -8,7 +9,7 @@ import { Failure } from '../ui/Failure';
 import { WriteButton } from '../ui/WriteButton';
 import { type Announce, submitDecision } from './Verdict';
 
-const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const DAYS = Object.values(common.dayShort);
 const OUTCOMES = { take_down: 'Advert taken down', suspend: 'User suspended' };
 
 export const SUSPENSION_WARNING = 'They will be signed out everywhere, and their adverts will close.';

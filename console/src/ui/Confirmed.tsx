@@ -9,7 +9,7 @@ export function Confirmed({ label, warning, onConfirm }: Props) {
   const [asking, setAsking] = useState(false);
   if (!asking) {
     return (
-      <WriteButton className="danger" onClick={() => setAsking(true)}>
+      <WriteButton className="caution" onClick={() => setAsking(true)}>
         {label}
       </WriteButton>
     );

@@ -40,7 +40,13 @@ export function Form<R extends Rules>({ rules, fields, action, danger, done, sav
           <div key={name}>
             <label>
               {label}
-              <input {...input} name={name} aria-invalid={!!problem} aria-describedby={id + name} />
+              <input
+                {...input}
+                onInput={() => setTypos(typos.filter((typo) => typo !== problem))}
+                name={name}
+                aria-invalid={!!problem}
+                aria-describedby={id + name}
+              />
             </label>
             <p id={id + name} className="typo" aria-live="polite">
               {problem && explain(problem)}

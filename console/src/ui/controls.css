@@ -87,3 +87,11 @@ input[aria-invalid='true'] {
   max-width: 560px;
   margin-bottom: 12px;
 }
+.caution {
+  justify-self: start;
+  border-color: var(--error);
+  color: var(--error);
+}
+.compact > button {
+  flex-grow: 0;
+}

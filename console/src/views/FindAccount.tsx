@@ -25,7 +25,7 @@ function AccountSheet({ account, announce }: { account: FoundAccount; announce: 
           {account.email} {account.suspended && <span className="badge rejected">Suspended</span>}
         </h2>
         <Failure error={suspension.error} />
-        <div className="actions">
+        <div className="actions compact">
           {account.student && !opened && (
             <button onClick={() => setOpened(true)}>Open details and documents</button>
           )}
