@@ -35,7 +35,7 @@ test('an upload still unused after a day is erased, and the form asks for that f
   await ok(user.put('/me/student', { ...form, cvKey: (await ok(user.upload('cv', samplePdf()))).key }));
 });
 
-test('old bytes with no row are erased, unless the database knows none of the files', async () => {
+test('old bytes with no row are erased, unless the database knows few of the files', async () => {
   const [stray, arriving] = [randomUUID(), randomUUID()];
   for (const key of [stray, arriving]) await files.put(key, samplePdf());
   ageOnDisk(stray);

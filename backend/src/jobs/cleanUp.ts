@@ -62,9 +62,9 @@ async function eraseStrayBytes({ db, files, log }: Context) {
     const known = new Set(rows.map(({ key }) => key));
     strays.push(...batch.filter((key) => !known.has(key)));
   }
-  // A database that knows none of them is more likely the wrong one, by a mistake in DATABASE_URL.
-  if (strays.length > 0 && strays.length === keys.length) {
-    log.warn({ files: strays.length }, 'this database knows none of the older stored files; they are kept');
+  // A database that knows few of them is more likely the wrong one, by a mistake in DATABASE_URL.
+  if (strays.length > keys.length / 2) {
+    log.warn({ files: strays.length }, 'this database knows few of the older stored files; they are kept');
     return;
   }
   for (const key of strays) await files.remove(key);
