@@ -1,4 +1,3 @@
-import { Problem } from '../../../domain/problem';
 import { OPEN_STATUSES, type Status } from '../../../domain/statuses';
 import type { Context } from '../context';
 import type { Parties } from '../db/tables/hiring';
@@ -8,6 +7,8 @@ import { closeAdvertsOf } from './advertClosing';
 import { recordMove } from './applicationMoves';
 import { eraseFilesOf } from './files';
 import { confirmPassword } from './passwords';
+import { eraseSettledEvidence } from './reports';
+import { removeReviewer } from './review/team';
 import { type Account, signOutEverywhere } from './sessions';
 import { changeThreads } from './threads';
 
@@ -62,29 +63,18 @@ async function eraseBusiness(tx: Tx, userId: string) {
   await leaveApplications(tx, 'owner_id', userId, 'rejected');
 }
 
-async function refuseLastReviewer({ db }: Tx) {
-  const reviewers = await db
-    .selectFrom('users')
-    .select('id')
-    .where('role', '=', 'reviewer')
-    .where('deleted_at', 'is', null)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  if (reviewers.length < 2) throw new Problem('last_reviewer');
-}
-
 export async function eraseAccount(context: Context, { userId, role }: Account, password: string) {
   await confirmPassword(context, userId, password);
+  if (role === 'reviewer') return removeReviewer(context, userId, userId);
   await inTransaction(context, async (tx) => {
     const { db } = tx;
-    if (role === 'reviewer') await refuseLastReviewer(tx);
     await lockAccount(tx, userId);
     await signOutEverywhere(tx, userId);
     // Both, because the role may have been chosen since this request was read.
     await eraseStudent(tx, userId);
     await eraseBusiness(tx, userId);
     await eraseFilesOf(tx, userId);
+    await eraseSettledEvidence(tx, userId);
     await db.deleteFrom('notifications').where('user_id', '=', userId).execute();
     await db
       .deleteFrom('blocks')
