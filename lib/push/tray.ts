@@ -23,8 +23,9 @@ export const tray: Tray = {
       name: 'Student Part Time Job',
       importance: Notifications.AndroidImportance.HIGH,
     });
-    const { granted, status } = await Notifications.getPermissionsAsync();
-    if (status !== Notifications.PermissionStatus.UNDETERMINED) return granted;
+    // Android reports "denied" before it has ever asked, so the status can't decide this.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted || !canAskAgain) return granted;
     return (await Notifications.requestPermissionsAsync()).granted;
   },
 
