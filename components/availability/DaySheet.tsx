@@ -98,6 +98,7 @@ export function DaySheet({ day, week, onChange, onClose }: Props) {
             label={words.dayShort(other)}
             spokenLabel={words.day(other)}
             chosen={targets.includes(other)}
+            style={styles.target}
             onPress={() => setTargets(toggled(targets, other))}
           />
         ))}
@@ -117,5 +118,6 @@ export function DaySheet({ day, week, onChange, onClose }: Props) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  target: { flexGrow: 1, paddingHorizontal: space.xs },
   grow: { flex: 1 },
 });

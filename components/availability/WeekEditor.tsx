@@ -48,6 +48,7 @@ export function WeekEditor({ value, onChange }: Props) {
               key={name}
               label={t(`jobs.grid.presets.${name}`)}
               chosen={chosen}
+              style={styles.preset}
               onPress={() => change((chosen ? removeRanges : addRanges)(value, WEEK_PRESETS[name]))}
             />
           );
@@ -123,6 +124,7 @@ export function WeekEditor({ value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   editor: { gap: space.md },
+  preset: { flexBasis: '45%', flexGrow: 1, paddingHorizontal: space.xs },
   card: { gap: space.sm, padding: space.md },
   list: { gap: 0, padding: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
