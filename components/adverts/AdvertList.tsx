@@ -69,7 +69,7 @@ export function AdvertList() {
           open
           danger
           title={t(`desk.adverts.${verb}Title`)}
-          text={t(`desk.adverts.${verb}Text`)}
+          text={t(`desk.adverts.${verb}Effect`)}
           confirmLabel={t(`desk.adverts.${verb}`)}
           busy={end.busy}
           disabled={end.disabled}

@@ -21,11 +21,11 @@ export const desk: typeof english = {
     edit: 'Edita',
     close: 'Tanca l’anunci',
     closeTitle: 'Vols tancar aquest anunci?',
-    closeText: 'Deixa de mostrar-se i no rep més candidatures. Les obertes continuen i el pots reobrir.',
+    closeEffect: 'Deixa de mostrar-se i no rep més candidatures. Les obertes continuen i el pots reobrir.',
     reopen: 'Reobre',
     delete: 'Elimina',
     deleteTitle: 'Vols eliminar aquest esborrany?',
-    deleteText: 'No es pot desfer.',
+    deleteEffect: 'No es pot desfer.',
   },
   editor: {
     editTitle: 'Edita l’anunci',

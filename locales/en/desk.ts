@@ -19,11 +19,11 @@ export const desk = {
     edit: 'Edit',
     close: 'Close advert',
     closeTitle: 'Close this advert?',
-    closeText: 'It leaves Jobs and takes no new applications. The open ones go on, and you can reopen it.',
+    closeEffect: 'It leaves Jobs and takes no new applications. The open ones go on, and you can reopen it.',
     reopen: 'Reopen',
     delete: 'Delete',
     deleteTitle: 'Delete this draft?',
-    deleteText: 'This can’t be undone.',
+    deleteEffect: 'This can’t be undone.',
   },
   editor: {
     editTitle: 'Edit advert',

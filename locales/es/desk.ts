@@ -21,12 +21,12 @@ export const desk: typeof english = {
     edit: 'Editar',
     close: 'Cerrar anuncio',
     closeTitle: '¿Cerrar este anuncio?',
-    closeText:
+    closeEffect:
       'Deja de mostrarse y no recibe más candidaturas. Las abiertas siguen su curso y puedes reabrirlo.',
     reopen: 'Reabrir',
     delete: 'Eliminar',
     deleteTitle: '¿Eliminar este borrador?',
-    deleteText: 'No se puede deshacer.',
+    deleteEffect: 'No se puede deshacer.',
   },
   editor: {
     editTitle: 'Editar anuncio',
