@@ -66,7 +66,8 @@ export function AdvertCard({ advert, verified, onEnd }: Props) {
             size="small"
             kind={newApplicantCount > 0 ? 'filled' : 'outlined'}
             style={styles.wide}
-            onPress={() => router.navigate({ pathname: '/applicants', params: { advertId: id } })}
+            // Without the group, the web router takes the start of "/applicants" for its base path, "/app".
+            onPress={() => router.navigate({ pathname: '/(business)/applicants', params: { advertId: id } })}
           />
         )}
         <Button

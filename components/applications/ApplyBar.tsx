@@ -79,7 +79,7 @@ export function ApplyBar({ job }: { job: Job | JobDetail }) {
         <Button
           label={t('desk.apply.view')}
           kind="outlined"
-          onPress={() => router.push(`/application/${detail.applicationId}`)}
+          onPress={() => router.push(`/hiring/${detail.applicationId}`)}
         />
       ) : (
         <Button

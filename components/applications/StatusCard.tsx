@@ -27,7 +27,7 @@ export function StatusCard({ application, title, subtitle, figure, children }: P
     <Pressable
       role="button"
       testID="application-card"
-      onPress={() => router.push(`/application/${application.id}`)}
+      onPress={() => router.push(`/hiring/${application.id}`)}
       style={({ pressed }) => [
         styles.card,
         { backgroundColor: look.card, borderLeftColor: look.edge },
