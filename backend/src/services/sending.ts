@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { sqlState } from '../db/transaction';
 
 const LARGEST_BATCH = 250;
+const SERVER_LANES = 4;
 const DEADLOCK = '40P01';
 
 type Draft = { threadId: string; senderId: string; text: string; clientId: string | null };
@@ -32,7 +33,7 @@ const sendStatement = {
 };
 
 /** Whatever arrives while one commit is under way shares the next, in the order of arrival. */
-export function openSender({ runPrepared, events }: Context) {
+function openLane({ runPrepared, events }: Context) {
   const queue: Queued[] = [];
   let working: Promise<void> | null = null;
 
@@ -87,5 +88,17 @@ export function openSender({ runPrepared, events }: Context) {
         working ??= work();
       }),
     drain: () => working,
+  };
+}
+
+/** A PostgreSQL server works on several commits at once. A thread keeps to one lane, and so to its order. */
+export function openSender(context: Context) {
+  const first = openLane(context);
+  const others = Array.from({ length: context.sharedPool ? SERVER_LANES - 1 : 0 }, () => openLane(context));
+  const lanes = [first, ...others];
+  return {
+    send: (draft: Draft) =>
+      (lanes[parseInt(draft.threadId.slice(-2), 16) % lanes.length] ?? first).send(draft),
+    drain: () => Promise.all(lanes.map((lane) => lane.drain())),
   };
 }
