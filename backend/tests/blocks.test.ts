@@ -5,6 +5,7 @@ import { ok, refused, signInReviewer, startTestServer } from './support';
 import {
   applicationAt,
   connectDevice,
+  eventually,
   moveTo,
   newPair,
   notificationsOf,
@@ -137,4 +138,15 @@ test('a rejected business is frozen until it is approved, resubmitted or not', a
   await decide('verified');
   assert.equal((await device.send(application.threadId, 'Hi')).ok, true);
   await ok(moveTo(business, application, 'hired'));
+});
+
+test('suspending a student ends her socket and cancels her appointment', async (t) => {
+  const pair = await newPair(server);
+  const application = await applicationAt(pair, 'interview');
+  const { socket } = await connectDevice(t, pair.student);
+  await ok((await signInReviewer(server)).post(`/review/users/${pair.student.id}`, { suspended: true }));
+  await eventually(() => socket.disconnected);
+  await assert.rejects(connectDevice(t, pair.student), { message: 'unauthenticated' });
+  assert.equal((await ok(pair.business.get(`/applications/${application.id}`))).appointment, null);
+  assert.equal((await notificationsOf(pair.business, application))[0].cancelled, true);
 });
