@@ -7,6 +7,8 @@ import { sql } from 'kysely';
 
 import { anyGrid, anyOffer, anyQuery, bruteForce, tidyFacets } from '../../tests/support/searchOracle';
 import { openSearch } from '../src/search';
+import { prepareSeekerReads } from '../src/services/seekers';
+import { readAccessToken } from '../src/services/sessions';
 import { newBusiness, newStudent, newUser, ok, refused, signInReviewer, startTestServer } from './support';
 import { publish, weekly } from './support/adverts';
 
@@ -55,6 +57,21 @@ test('a caller with no grid gets no overlap, and one who signed out gets nothing
   assert.equal((await ok(user.get('/adverts?fitsMe=true'))).total, 0);
   await ok(user.post('/auth/logout', { refreshToken: user.refreshToken }));
   await refused(user.get('/adverts'), 401, 'unauthenticated');
+});
+
+test('searches that share a read each get their own grid and session', async () => {
+  const readSeeker = prepareSeekerReads(server.context);
+  const availability = [weekly(1, '09:00', '10:00')];
+  const [hers, mine] = [await newStudent(server, { availability }), student].map(({ accessToken }) =>
+    readAccessToken(server.context, accessToken),
+  );
+  const seekers = await Promise.all(
+    [hers, { ...hers, sessionId: mine.sessionId }, mine, hers].map(readSeeker),
+  );
+  assert.deepEqual(
+    seekers.map((seeker) => seeker?.availability),
+    [availability, undefined, student.availability, availability],
+  );
 });
 
 test('a renamed business is out of Jobs until it is approved', async () => {

@@ -6,8 +6,13 @@ export function setBit(bits: Bits, seat: number, on: boolean): void {
   else bits[seat >> 5]! &= ~(1 << seat);
 }
 
-export function addAll(target: Bits, other: Bits): Bits {
-  for (let word = 0; word < target.length; word++) target[word]! |= other[word]!;
+/** Four sets to a pass, to write the target less often. */
+export function addAll(target: Bits, sets: readonly Bits[]): Bits {
+  for (let at = 0; at < sets.length; at += 4) {
+    const [a = target, b = a, c = a, d = a] = sets.slice(at, at + 4);
+    for (let word = 0; word < target.length; word++)
+      target[word]! |= a[word]! | b[word]! | c[word]! | d[word]!;
+  }
   return target;
 }
 

@@ -86,15 +86,16 @@ export class FitSets {
 
   /** Those of `candidates` whose overlap is 100%. */
   fitting(candidates: Bits, freeTime: FreeTime): Bits {
-    const clashing = this.table.borrow();
+    const busyRuns: Bits[] = [];
     for (let start = 0, end = 0; start < WEEK_SLOTS; start = ++end) {
       while (end < WEEK_SLOTS && !freeTime.isFree(end)) end++;
       if (end === start) continue;
       const level = Math.min(RUN_LEVELS - 1, 31 - Math.clz32(end - start));
       const lastRun = end - (1 << level);
-      for (let slot = start; slot < lastRun; slot += 1 << level) addAll(clashing, this.run(level, slot));
-      addAll(clashing, this.run(level, lastRun));
+      for (let slot = start; slot < lastRun; slot += 1 << level) busyRuns.push(this.run(level, slot));
+      busyRuns.push(this.run(level, lastRun));
     }
+    const clashing = addAll(this.table.borrow(), busyRuns);
     forEachSeat(intersect(this.table.borrow(), clashing, this.table.row(this.rounders)), (seat) => {
       setBit(clashing, seat, freeTime.percentOf(this.spansAt[seat]!) < 100);
     });

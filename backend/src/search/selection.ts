@@ -6,7 +6,7 @@ import { WEEK_DAYS } from '../../../domain/week';
 import { addAll, type Bits, countShared, firstSeat, intersect } from './bits';
 import type { FreeTime } from './fitSets';
 import type { Seating } from './seating';
-import { ANY_START, type StartRange, toStartRange } from './startSets';
+import { ANY_DAY, ANY_START, type StartRange, toStartRange } from './startSets';
 
 const PRESET_RANGES = Object.entries(START_PRESETS).map(
   ([name, bounds]) => [name, toStartRange(bounds)] as const,
@@ -37,11 +37,11 @@ export class Selection {
     seating.table.reclaim();
     this.visible = seating.allExcept(hiddenOwners);
     this.fitting = freeTime ? seating.fits.fitting(this.visible, freeTime) : seating.table.borrow();
-    this.days = day?.length ? day : WEEK_DAYS;
+    this.days = day?.length ? day : [ANY_DAY];
     this.startsByDay = WEEK_DAYS.map((each) => seating.starts.on(each, range));
+    const chosenStarts = day?.length ? day.map((each) => this.startsByDay[each]!) : this.startsByDay;
 
-    if (day?.length || startFrom || startTo)
-      this.when = this.anyOf(this.days.map((each) => this.startsByDay[each]!));
+    if (day?.length || startFrom || startTo) this.when = this.anyOf(chosenStarts);
     if (type?.length) this.what = this.anyOf(type.map((each) => seating.ofType(each)));
     if (neighbourhood?.length) {
       const chosen = new Set(neighbourhood.flatMap(neighbourhoodsIn));
@@ -49,7 +49,7 @@ export class Selection {
     }
     if (filters.fitsMe) this.fit = this.fitting;
     this.matches = this.allOf(this.when, this.where, this.what, this.fit);
-    this.total = this.count(this.matches);
+    this.total = countShared(this.matches, this.matches);
   }
 
   facets(): Facets {
@@ -79,7 +79,7 @@ export class Selection {
 
   private countByArea(seats: Bits): Facets['neighbourhood'] {
     const { neighbourhoodAt } = this.seating;
-    const tally = NEIGHBOURHOODS.map(() => 0);
+    const tally = new Int32Array(NEIGHBOURHOODS.length);
     for (let word = 0; word < seats.length; word++) {
       for (let ones = seats[word]!; ones !== 0; ones &= ones - 1)
         tally[neighbourhoodAt[firstSeat(word, ones)]!]!++;
@@ -94,11 +94,11 @@ export class Selection {
   }
 
   private count(seats: Bits): number {
-    return countShared(seats, seats);
+    return seats === this.matches ? this.total : countShared(seats, seats);
   }
 
   private anyOf(sets: Bits[]): Bits {
-    return sets.length === 1 ? sets[0]! : sets.reduce(addAll, this.seating.table.borrow());
+    return sets.length === 1 ? sets[0]! : addAll(this.seating.table.borrow(), sets);
   }
 
   private allOf(...sets: (Bits | undefined)[]): Bits {

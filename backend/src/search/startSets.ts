@@ -13,14 +13,26 @@ export const toStartRange = ({ startFrom = '00:00', startTo = '23:59' }): StartR
 
 export const ANY_START = toStartRange({});
 
+/** Stands for a day in `StartSets.on`. */
+export const ANY_DAY = WEEK_DAYS.length;
+
+const QUARTER = 15;
+
+const every = (step: number, length: number): StartRange[] =>
+  Array.from({ length: DAY_MINUTES / step }, (_, at) => ({ from: at * step, to: at * step + length - 1 }));
+
 /** The ranges that have a set of their own for each day, widest first. Others are put together from these. */
-const KEPT_RANGES: StartRange[] = [
+const KEPT_RANGES = [
   ANY_START,
   ...Object.values(START_PRESETS).map(toStartRange),
-  ...Array.from({ length: 48 }, (_, half) => ({ from: half * 30, to: half * 30 + 29 })),
-  ...Array.from({ length: 48 }, (_, half) => ({ from: half * 30, to: half * 30 })),
-];
-const HALF_HOURS = KEPT_RANGES.length - 96;
+  ...every(60, 60),
+  ...every(QUARTER, QUARTER),
+  ...every(QUARTER, 1),
+].map((range, row) => ({ ...range, row }));
+
+const RANGES_AROUND = Array.from({ length: DAY_MINUTES }, (_, minute) =>
+  KEPT_RANGES.filter(({ from, to }) => from <= minute && minute <= to),
+);
 
 /** Which adverts have one and the same shift on a day and starting within a range. */
 export class StartSets {
@@ -30,48 +42,45 @@ export class StartSets {
     private readonly table: BitTable,
     private readonly spansAt: readonly WeekSpans[],
   ) {
-    this.firstRow = table.reserve(WEEK_DAYS.length * KEPT_RANGES.length);
+    this.firstRow = table.reserve((ANY_DAY + 1) * KEPT_RANGES.length);
   }
 
   mark(seat: number, on: boolean): void {
     const spans = this.spansAt[seat]!;
     for (let at = 0; at < spans.length; at += 2) {
-      const day = Math.floor(spans[at]! / DAY_MINUTES);
-      const minute = spans[at]! % DAY_MINUTES;
-      KEPT_RANGES.forEach(({ from, to }, range) => {
-        if (from <= minute && minute <= to) setBit(this.kept(day, range), seat, on);
-      });
+      for (const { row } of RANGES_AROUND[spans[at]! % DAY_MINUTES]!) {
+        setBit(this.kept(Math.floor(spans[at]! / DAY_MINUTES), row), seat, on);
+        setBit(this.kept(ANY_DAY, row), seat, on);
+      }
     }
   }
 
   /** The result may be one of the index's own sets: do not change it. */
-  on(day: number, { from, to }: StartRange): Bits {
-    const whole = KEPT_RANGES.findIndex((kept) => kept.from === from && kept.to === to);
-    if (whole >= 0) return this.kept(day, whole);
-
-    const found = this.table.borrow();
-    for (let minute = from; minute <= to;) {
-      const half = Math.floor(minute / 30);
-      const range = KEPT_RANGES.findIndex((kept) => kept.from === minute && kept.to <= to);
-      if (range >= 0) {
-        addAll(found, this.kept(day, range));
-        minute = KEPT_RANGES[range]!.to + 1;
-        continue;
-      }
-      const unsure = subtract(this.table.borrow(), this.kept(day, HALF_HOURS + half), found);
-      forEachSeat(unsure, (seat) => {
-        setBit(found, seat, this.startsWithin(seat, day * DAY_MINUTES + from, day * DAY_MINUTES + to));
-      });
-      minute = (half + 1) * 30;
+  on(day: number, range: StartRange): Bits {
+    const parts: Bits[] = [];
+    for (let minute = range.from; minute <= range.to;) {
+      const around = RANGES_AROUND[minute]!;
+      const inside = around.find(({ from, to }) => from >= range.from && to <= range.to);
+      const { row, to } = inside ?? around.at(-1)!;
+      parts.push(inside ? this.kept(day, row) : this.checkEach(this.kept(day, row), day, range));
+      minute = to + 1;
     }
+    return parts.length === 1 ? parts[0]! : addAll(this.table.borrow(), parts);
+  }
+
+  /** For a quarter of an hour that the range cuts through. */
+  private checkEach(candidates: Bits, day: number, { from, to }: StartRange): Bits {
+    const found = this.table.borrow();
+    const isWantedStart = (minute: number, at: number) =>
+      at % 2 === 0 &&
+      (day === ANY_DAY || day === Math.floor(minute / DAY_MINUTES)) &&
+      from <= minute % DAY_MINUTES &&
+      minute % DAY_MINUTES <= to;
+    forEachSeat(candidates, (seat) => setBit(found, seat, this.spansAt[seat]!.some(isWantedStart)));
     return found;
   }
 
-  private startsWithin(seat: number, from: number, to: number): boolean {
-    return this.spansAt[seat]!.some((minute, at) => at % 2 === 0 && from <= minute && minute <= to);
-  }
-
-  private kept(day: number, range: number): Bits {
-    return this.table.row(this.firstRow + day * KEPT_RANGES.length + range);
+  private kept(day: number, row: number): Bits {
+    return this.table.row(this.firstRow + day * KEPT_RANGES.length + row);
   }
 }
