@@ -36,8 +36,8 @@ export async function shortlistedScene(
   return { student, business, advert, application, threadId: application.threadId };
 }
 
-/** Runs `use` with a connected socket of this user's. */
-export async function withSocket(user, use) {
+/** Runs `work` with a connected socket of this user's. */
+export async function withSocket(user, work) {
   const socket = io(user.url, {
     auth: { token: user.accessToken },
     transports: ['websocket'],
@@ -45,7 +45,7 @@ export async function withSocket(user, use) {
   });
   try {
     await once(socket, 'connect');
-    return await use(socket);
+    return await work(socket);
   } finally {
     socket.close();
   }

@@ -1,0 +1,129 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { after, before, test } from 'node:test';
+
+import { newBusiness, ok, refused, signIn, signInReviewer, startTestServer } from '../support';
+import { LIVE_ADVERT, nextWeek, sendTexts, shortlistedScene, withSocket } from '../support/scene';
+
+let server, reviewer;
+before(async () => {
+  server = await startTestServer();
+  reviewer = await signInReviewer(server);
+});
+after(() => server.close());
+
+const report = (reporter, target, fields = {}) =>
+  reporter.post('/reports', { targetUserId: target.id, reason: 'unsafe', ...fields });
+const resolve = ({ id }, state, action = undefined) =>
+  reviewer.post(`/review/reports/${id}`, { state, action });
+const caseOf = async ({ id }, state = 'open') =>
+  (await ok(reviewer.get(`/review/reports?state=${state}&limit=100`))).items.find((item) => item.id === id);
+
+test('a report keeps the advert as it was, and one taken down can’t be reopened', async () => {
+  const { student, business, advert } = await shortlistedScene(server);
+  const filed = await report(student, business, { advertId: advert.id, note: ' Asks for a deposit ' });
+  assert.deepEqual([filed.status, filed.body.state, filed.body.note], [201, 'open', 'Asks for a deposit']);
+  await ok(business.patch(`/adverts/${advert.id}`, { description: 'Nothing to see' }));
+  const { evidence } = await caseOf(filed.body);
+  assert.deepEqual(
+    [evidence.advert.description, evidence.advert.payPerHour],
+    [LIVE_ADVERT.description, 11.5],
+  );
+
+  assert.equal((await ok(resolve(filed.body, 'actioned', 'take_down'))).action, 'take_down');
+  assert.ok(!(await ok(student.get('/adverts'))).items.some(({ id }) => id === advert.id));
+  await refused(business.patch(`/adverts/${advert.id}`, { state: 'live' }), 409, 'illegal_move');
+  await refused(resolve(filed.body, 'dismissed'), 409, 'stale_review');
+});
+
+test('a report keeps the last 20 messages, also after a block, and the accused is not told', async () => {
+  const { student, business, threadId } = await shortlistedScene(server);
+  const texts = Array.from({ length: 24 }, (_, index) => `Message ${index}`);
+  await sendTexts(business, threadId, texts);
+  await sendTexts(student, threadId, ['Stop']);
+  await ok(business.post('/blocks', { blockedId: student.id }));
+  const told = await ok(business.get('/notifications'));
+
+  const filed = await ok(report(student, business, { threadId, reason: 'harassment' }));
+  const { messages } = (await caseOf(filed)).evidence;
+  assert.deepEqual(
+    messages.map(({ from, text }) => [from, text]),
+    [...texts.slice(-19).map((text) => ['target', text]), ['reporter', 'Stop']],
+  );
+  await ok(resolve(filed, 'dismissed'));
+  assert.deepEqual(await ok(business.get('/notifications')), told);
+});
+
+test('a report can’t copy other people’s chats or drafts, or pin an advert on the wrong person', async () => {
+  const { student, business, advert, threadId } = await shortlistedScene(server);
+  const stranger = await newBusiness(server);
+  const draft = await ok(business.post('/adverts', { title: 'Secret' }));
+  await refused(report(stranger, business, { threadId }), 404, 'not_found');
+  await refused(report(student, stranger, { threadId }), 404, 'not_found');
+  await refused(report(student, stranger, { advertId: advert.id }), 404, 'not_found');
+  await refused(report(student, business, { advertId: draft.id }), 404, 'not_found');
+  await refused(report(student, student), 400, 'invalid', 'targetUserId');
+  await refused(report(student, business, { reason: 'rude' }), 400, 'invalid', 'reason');
+  await refused(report(student, business, { note: 'x'.repeat(1001) }), 400, 'too_long', 'note');
+
+  const aboutApplicant = await ok(report(business, student, { advertId: advert.id }));
+  await refused(resolve(aboutApplicant, 'actioned', 'take_down'), 400, 'invalid', 'action');
+  await refused(resolve(aboutApplicant, 'dismissed', 'suspend'), 400, 'invalid', 'action');
+  assert.equal((await caseOf(aboutApplicant)).state, 'open');
+});
+
+test('a suspension signs out everywhere, closes sockets and adverts, and can be lifted', async () => {
+  const { student, business, advert, application } = await shortlistedScene(server);
+  const path = `/applications/${application.id}`;
+  await ok(business.post(`${path}/status`, { status: 'trial', appointment: nextWeek() }));
+  const filed = await ok(report(student, business));
+  await withSocket(business, (socket) =>
+    Promise.all([once(socket, 'disconnect'), ok(resolve(filed, 'actioned', 'suspend'))]),
+  );
+  const { email, password, refreshToken } = business;
+  await refused(business.get('/me'), 401, 'unauthenticated');
+  await refused(server.anonymous.post('/auth/refresh', { refreshToken }), 401, 'unauthenticated');
+  await refused(server.anonymous.post('/auth/login', { email, password }), 403, 'suspended');
+  assert.equal((await ok(student.get(`/adverts/${advert.id}`))).state, 'closed');
+  assert.equal((await ok(student.get(path))).appointment, null);
+
+  await ok(reviewer.post(`/review/users/${business.id}`, { suspended: false }));
+  await refused(business.get('/me'), 401, 'unauthenticated');
+  await ok((await signIn(server, business)).get(path));
+});
+
+test('lifting a suspension does not undo a rejection', async () => {
+  const { business, application } = await shortlistedScene(server);
+  const rejection = { verification: 'rejected', rejectReason: 'Not registered', revision: 2 };
+  await ok(reviewer.post(`/review/businesses/${business.businessId}`, rejection));
+  for (const suspended of [true, false])
+    await ok(reviewer.post(`/review/users/${business.id}`, { suspended }));
+  await refused((await signIn(server, business)).get(`/applications/${application.id}`), 403, 'not_verified');
+});
+
+test('suspending a student cancels her coming appointments', async () => {
+  const { student, business, application } = await shortlistedScene(server);
+  const path = `/applications/${application.id}`;
+  await ok(business.post(`${path}/status`, { status: 'interview', appointment: nextWeek() }));
+  await ok(reviewer.post(`/review/users/${student.id}`, { suspended: true }));
+  assert.equal((await ok(business.get(path))).appointment, null);
+});
+
+test('an open report and its copy outlive both accounts, and a settled one does not', async () => {
+  const { student, business, threadId } = await shortlistedScene(server);
+  await sendTexts(business, threadId, ['Send me your bank details']);
+  const open = await ok(report(student, business, { threadId, note: 'Scam' }));
+  const settled = await ok(report(student, business, { threadId, note: 'Scam' }));
+  await ok(resolve(settled, 'dismissed'));
+  for (const user of [student, business]) await ok(user.delete('/me', { password: user.password }));
+
+  const kept = await caseOf(open);
+  assert.deepEqual([kept.reporterName, kept.targetName, kept.targetUserId], [null, null, null]);
+  assert.equal(kept.evidence.messages[0].text, 'Send me your bank details');
+  for (const { note, evidence } of [
+    await caseOf(settled, 'dismissed'),
+    await ok(resolve(open, 'actioned', 'suspend')),
+  ]) {
+    assert.deepEqual([note, evidence.messages], [null, null]);
+  }
+});
