@@ -25,7 +25,7 @@ export function ApplicationStrip({
       role="button"
       testID="application-strip"
       accessibilityHint={t('chat.openApplication')}
-      onPress={() => router.navigate(`/application/${applicationId}`)}
+      onPress={() => router.navigate(`/hiring/${applicationId}`)}
       style={({ pressed }) => [styles.strip, { backgroundColor: pressed ? look.tile : look.card }]}
     >
       <Icon name={look.icon} color={look.text} />

@@ -14,9 +14,10 @@ import { useT } from '@/lib/i18n';
 
 import { ThreadList } from './ThreadList';
 
+// On the web, expo-router would strip the base path `/app` from a bare `/applicants`.
 const firstSteps = {
   student: { text: 'chat.emptyStudent', action: 'chat.browseJobs', href: '/jobs' },
-  business: { text: 'chat.emptyBusiness', action: 'chat.seeApplicants', href: '/applicants' },
+  business: { text: 'chat.emptyBusiness', action: 'chat.seeApplicants', href: '/(business)/applicants' },
 } as const;
 
 /** The Messages tab of both roles. */

@@ -26,7 +26,7 @@ function bannerFor(notification: UserNotification, role: Role): Banner {
     id,
     title: titles[kind],
     body: [peerName ?? t('common.deletedUser'), advertTitle].filter(Boolean).join(' · '),
-    path: kind === 'message' ? `/chat/${threadId}` : `/application/${applicationId}`,
+    path: kind === 'message' ? `/chat/${threadId}` : `/hiring/${applicationId}`,
   };
 }
 

@@ -21,7 +21,7 @@ function isShownAt(path: string, { kind, applicationId }: UserNotification) {
   const screens =
     kind === 'verification'
       ? ['/profile', '/business']
-      : ['/applications', '/applicants', `/application/${applicationId}`];
+      : ['/applications', '/applicants', `/hiring/${applicationId}`];
   return screens.includes(path);
 }
 
