@@ -33,7 +33,7 @@ export function RoleTabs({ side }: { side: Role }) {
         headerShown: false,
         tabBarActiveTintColor: colors.brand,
         tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: type.tiny,
+        tabBarLabelStyle: styles.label,
         tabBarLabelPosition: 'below-icon',
         tabBarBadgeStyle: styles.count,
         tabBarStyle: [styles.bar, { height: 64 + bottom }],
@@ -63,6 +63,7 @@ export function RoleTabs({ side }: { side: Role }) {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: 4, backgroundColor: colors.page, borderTopColor: colors.outline, elevation: 0 },
+  label: { ...type.tiny, fontFamily: 'System', letterSpacing: 0, marginHorizontal: -4 },
   patch: { width: 36, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
   lit: { backgroundColor: wash(colors.sage, 0.15) },
   count: { backgroundColor: colors.brand, color: colors.onDark, fontSize: 11 },

@@ -40,14 +40,13 @@ export function RootStack() {
           ...stackOptions,
           ...(route.name.startsWith('(') && { animation: 'fade' }),
         })}
-        screenLayout={({ route, children }) => {
-          if (OPEN_ROUTES.test(route.name)) return children;
-          // A half-finished account can still be deleted.
-          const unfinished = route.name.startsWith('settings/')
-            ? (['choosingRole', 'studentSetup', 'businessSetup'] as const)
-            : [];
-          return <StageGuard allow={['student', 'business', ...unfinished]}>{children}</StageGuard>;
-        }}
+        screenLayout={({ route, children }) =>
+          OPEN_ROUTES.test(route.name) ? (
+            children
+          ) : (
+            <StageGuard allow={['student', 'business']}>{children}</StageGuard>
+          )
+        }
       />
     </>
   );
