@@ -1,0 +1,54 @@
+import { expect, newBusiness, newStudent, publishAdvert, test } from './support';
+import { button, expectJobs, savedOnPhone } from './support/jobs';
+
+async function openWithOneJob(openApp, server, options = {}) {
+  await publishAdvert(await newBusiness(server), { title: 'Barista' });
+  const student = await newStudent(server, { name: 'First Student' });
+  const page = await openApp(student, '/jobs', options);
+  await expectJobs(page, ['Barista']);
+  await savedOnPhone(page, 'Barista');
+  return page;
+}
+
+test('Scenario 9: a refresh that answers 503 leaves her signed in, with the saved list and the banner', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openWithOneJob(openApp, server);
+  await page.route(/\/(auth\/refresh|health)$/, (route) => route.fulfill({ status: 503 }));
+  await page.evaluate(() =>
+    localStorage.setItem(
+      'session',
+      JSON.stringify({ ...JSON.parse(localStorage.getItem('session')), accessToken: 'expired' }),
+    ),
+  );
+  await page.reload();
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await expectJobs(page, ['Barista']);
+
+  await page.unrouteAll();
+  await expect(page.getByText('Offline', { exact: true })).toBeHidden();
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('session'))).not.toContain('expired');
+});
+
+test('Scenario 11: after signing out, nothing of the account is stored', async ({ openApp, server }) => {
+  const page = await openWithOneJob(openApp, server);
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Create account')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Create account')).toBeVisible();
+  expect(
+    await page.evaluate(() => Object.keys(localStorage).filter((key) => !key.startsWith('device:'))),
+  ).toEqual([]);
+});
+
+test('a signed-in screen sends a stranger to Welcome', async ({ openApp }) => {
+  await expect(button(await openApp(null, '/availability'), 'Create account')).toBeVisible();
+});
+
+test('the app follows the phone’s language', async ({ openApp, server }) => {
+  const page = await openWithOneJob(openApp, server, { locale: 'ca-ES' });
+  await expect(page.getByRole('tab', { name: 'Ofertes' })).toBeVisible();
+  await expect(page.getByTestId('job-card')).toContainText('11,50 €/h');
+});
