@@ -48,6 +48,22 @@ test('finds people by name, email or tax ID, whatever the case, accents and punc
   }
 });
 
+test('a search with very many matches pages through emails and names alike', async () => {
+  const student = await newStudent(server, { name: 'Martí Soler' });
+  await newStudent(server, { name: 'Pau Soler' });
+  const business = await newBusiness(server, { name: 'Bar Martínez' });
+  const crowd = Array.from({ length: 1000 }, (_, index) => ({ email: `marti${index}@example.com` }));
+  await server.context.db.insertInto('users').values(crowd).execute();
+
+  const first = await ok(reviewer.get('/review/users?q=MARTI&limit=2'));
+  assert.deepEqual(
+    first.items.map(({ id }) => id),
+    [student.id, business.id],
+  );
+  const second = await ok(reviewer.get(`/review/users?q=MARTI&limit=100&cursor=${first.nextCursor}`));
+  assert.equal(second.items.filter(({ email }) => email.startsWith('marti')).length, 100);
+});
+
 test('a reviewer adds and removes another, whose acts stay in the audit log under their email', async () => {
   const credentials = { email: 'second@example.com', password: PASSWORD };
   const added = await ok(reviewer.post('/review/reviewers', credentials));

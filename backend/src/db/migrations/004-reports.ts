@@ -32,6 +32,7 @@ create function word_starts(words text) returns tsquery language sql immutable p
   return (select string_agg(quote_literal(word) || ':*', ' & ')::tsquery
     from unnest(tsvector_to_array(name_words(words))) as word);
 
+create index users_by_age on users (created_at, id);
 create index users_find on users ((folded(email) collate "C"));
 create index student_profiles_find on student_profiles using gin (name_words(name));
 create index businesses_find on businesses using gin (name_words(name || ' ' || tax_id));

@@ -16,6 +16,8 @@ import { lockSubject } from './decisions';
 import { oldestFirst } from './oldestFirst';
 import { restoreBusiness, restrictBusiness } from './restriction';
 
+const MANY_MATCHES = 1000;
+
 const members = ({ db }: Context) =>
   db
     .selectFrom('users')
@@ -44,19 +46,29 @@ async function withProfiles(context: Context, rows: Member[]) {
   };
 }
 
-/** Matches the start of an email, or the starts of the words of a name or tax ID. */
+/** A condition on `users`: the start of an email, or the starts of the words of a name or tax ID. */
+async function matching({ db }: Context, q: string) {
+  const asTaxId = checkForm({ q: taxId }, { q });
+  const words = asTaxId.ok ? asTaxId.value.q : q;
+  const byEmail = sql`starts_with(folded(email) collate "C", folded(${q}))`;
+  const students = sql`select user_id from student_profiles where name_words(name) @@ (select word_starts(${q}))`;
+  const owners = sql`select owner_user_id from businesses
+    where name_words(name || ' ' || tax_id) @@ (select word_starts(${words}))`;
+  const { rows } = await sql<{ id: string }>`select id from users where ${byEmail}
+    union all ${students} union all ${owners} limit ${MANY_MATCHES}`.execute(db);
+  if (rows.length < MANY_MATCHES) return sql<boolean>`id = any(${rows.map(({ id }) => id)}::uuid[])`;
+  // Among so many, walking the accounts in order fills a page sooner than sorting every match.
+  // `offset 0` keeps the planner from gathering them all anyway.
+  return sql<boolean>`(${byEmail} or exists (${students} and user_id = users.id offset 0)
+    or exists (${owners} and owner_user_id = users.id offset 0))`;
+}
+
 export async function findAccounts(
   context: Context,
   { q, ...page }: TimePage & { q: string },
 ): Promise<Page<FoundAccount>> {
-  const asTaxId = checkForm({ q: taxId }, { q });
-  const words = asTaxId.ok ? asTaxId.value.q : q;
-  const matches = sql<string>`any(array(
-    select id from users where starts_with(folded(email) collate "C", folded(${q}))
-    union select user_id from student_profiles where name_words(name) @@ (select word_starts(${q}))
-    union select owner_user_id from businesses
-      where name_words(name || ' ' || tax_id) @@ (select word_starts(${words}))))`;
-  const rows = await oldestFirst(members(context).where('id', '=', matches), ['created_at', 'id'], page);
+  const found = members(context).where(await matching(context, q));
+  const rows = await oldestFirst(found, ['created_at', 'id'], page);
   return toPage(rows, page.limit, (row) => [row.created_at, row.id], await withProfiles(context, rows));
 }
 
