@@ -1,6 +1,6 @@
 import { START_PRESETS } from '../../../domain/api/adverts';
 import { DAY_MINUTES, toMinutes, WEEK_DAYS } from '../../../domain/week';
-import { addAll, type Bits, type BitTable, forEachSeat, setBit, subtract } from './bits';
+import { addAll, type Bits, type BitTable, forEachSeat, setBit } from './bits';
 import type { WeekSpans } from './listedJob';
 
 /** Inclusive bounds on a shift's start, in minutes of the day. */
