@@ -138,7 +138,7 @@ export const desk = {
     why: 'What is wrong?',
     reasons: { spam: 'Spam', harassment: 'Harassment', fake: 'Fake', unsafe: 'Unsafe', other: 'Other' },
     note: 'Note (optional)',
-    private: 'Only our review team sees this. They are never told who reported them.',
+    private: 'Only our review team sees this. We never reveal who sent a report.',
     withChat: 'A copy of the last 20 messages goes with your report.',
     send: 'Send report',
     sent: 'Report sent. Thank you.',
