@@ -39,7 +39,7 @@ export function JobCard({ job, availability, now }: Props) {
   const spoken = [
     job.title,
     job.business.name,
-    ...(job.applied ? [t('jobs.applied')] : []),
+    ...(job.applied ? [t('common.status.applied')] : []),
     pay,
     words.fit(percent),
     ...days.flatMap((fit, day) => (fit === 'none' ? [] : [t(`jobs.fit.${fit}`, { day: words.day(day) })])),
@@ -84,7 +84,7 @@ export function JobCard({ job, availability, now }: Props) {
         <WeekStrip days={days} />
         <View style={[styles.line, styles.wrap]}>
           <Badge label={kind} hue={hue} />
-          {job.applied && <Badge label={t('jobs.applied')} hue={colors.info} />}
+          {job.applied && <Badge label={t('common.status.applied')} hue={colors.info} />}
           <Txt kind="caption" color={colors.muted}>
             {hours}
           </Txt>

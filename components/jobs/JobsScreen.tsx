@@ -17,6 +17,7 @@ import { FilterBar } from './FilterBar';
 import { FilterPanel } from './FilterPanel';
 import { Freshness } from './Freshness';
 import { JobCard } from './JobCard';
+import { KeepMeasured } from './KeepMeasured';
 import { NoJobs } from './NoJobs';
 
 export function JobsScreen() {
@@ -52,8 +53,9 @@ export function JobsScreen() {
   );
 
   return (
-    <Screen scroll={false} header={<PageTitle title={t('jobs.title')} action={tally} />}>
+    <Screen scroll={false} header={<PageTitle title={t('common.tab.jobs')} action={tally} />}>
       <FilterBar {...filtering} panelOpen={panelOpen} onTogglePanel={togglePanel} />
+      <KeepMeasured />
       <PagedList
         ref={list}
         testID="job-list"

@@ -1,11 +1,9 @@
 import type { jobs as english } from '../en/jobs';
 
 export const jobs: typeof english = {
-  title: 'Feines',
   count: { one: '%{count} feina', other: '%{count} feines' },
   remove: 'Treu %{name}',
   savedAt: 'Última actualització: %{when}',
-  applied: 'Sol·licitada',
   nextWeek: '%{day} vinent',
   moreShifts: '+%{count} més',
   hoursAWeek: '%{hours} a la setmana',

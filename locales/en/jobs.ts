@@ -1,9 +1,7 @@
 export const jobs = {
-  title: 'Jobs',
   count: { one: '%{count} job', other: '%{count} jobs' },
   remove: 'Remove %{name}',
   savedAt: 'Last updated: %{when}',
-  applied: 'Applied',
   nextWeek: 'Next %{day}',
   moreShifts: '+%{count} more',
   hoursAWeek: '%{hours} a week',

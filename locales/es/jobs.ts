@@ -1,11 +1,9 @@
 import type { jobs as english } from '../en/jobs';
 
 export const jobs: typeof english = {
-  title: 'Empleos',
   count: { one: '%{count} empleo', other: '%{count} empleos' },
   remove: 'Quitar %{name}',
   savedAt: 'Última actualización: %{when}',
-  applied: 'Solicitado',
   nextWeek: 'Próx. %{day}',
   moreShifts: '+%{count} más',
   hoursAWeek: '%{hours} a la semana',
