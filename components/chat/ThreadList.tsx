@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ListCell } from '@/components/ui/ListCell';
 import { PagedList } from '@/components/ui/PagedList';
 import { space } from '@/constants/theme';
 import { toCityTime } from '@/domain/cityTime';
@@ -21,6 +22,7 @@ export function ThreadList({ shelf, empty }: { shelf: ThreadShelf; empty: ReactE
       empty={empty}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ThreadRow thread={item} today={today} />}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={null}
       contentContainerStyle={query.items ? styles.rows : styles.waiting}
     />

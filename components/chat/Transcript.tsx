@@ -5,6 +5,7 @@ import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } f
 import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListCell } from '@/components/ui/ListCell';
 import { space } from '@/constants/theme';
 import type { MessagePage, Thread } from '@/domain/api/chat';
 import { completeUpTo, type TranscriptRow, transcriptRows } from '@/domain/transcript';
@@ -118,6 +119,7 @@ export function Transcript({ thread, held, settled }: Props) {
         data={rows}
         renderItem={renderRow}
         keyExtractor={({ key }) => key}
+        CellRendererComponent={ListCell}
         getItemType={({ kind }) => kind}
         maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onContentSizeChange={keepAtEnd}

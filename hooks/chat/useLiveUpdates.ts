@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 
 import type { UserNotification } from '@/domain/api/notifications';
 import type { Role } from '@/domain/statuses';
@@ -29,14 +29,16 @@ export function useLiveUpdates(userId: string, role: Role) {
   const path = usePathname();
   const pathInSight = useAppInFront() ? path : null;
   const { data: unread } = useQuery({ queryKey: ['notifications'], queryFn: listUnreadNotifications });
-  const raise = useEffectEvent(
-    (notification: UserNotification) => void announce(notification, { role, pathInSight }),
-  );
+  const viewer = useRef({ role, pathInSight });
+
+  useEffect(() => {
+    viewer.current = { role, pathInSight };
+  }, [role, pathInSight]);
 
   useEffect(() => {
     const { socket, close } = openChatSocket();
     followEvents(socket, userId);
-    socket.on('notification:new', ({ notification }) => raise(notification));
+    socket.on('notification:new', ({ notification }) => announce(notification, viewer.current));
     const stopReceiving = pushGateway.onReceive(({ kind }) => refreshSoon(changedBy[kind]));
     const poll = setInterval(() => liveSocket.get() ?? refreshSoon(EVERYTHING_LIVE), POLL_MS);
     return () => {
@@ -47,7 +49,7 @@ export function useLiveUpdates(userId: string, role: Role) {
   }, [userId]);
 
   useEffect(() => {
-    [...(unread ?? [])].reverse().forEach((notification) => raise(notification));
+    [...(unread ?? [])].reverse().forEach((notification) => announce(notification, viewer.current));
   }, [unread]);
 
   useEffect(() => {
