@@ -1,6 +1,7 @@
 import { server } from '@/tests/stand-ins/acceptAnythingServer';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import BlobUtil from 'react-native-blob-util';
 
 import { storedValue } from './accountStorage';
 import { markReachable } from './connectivity';
@@ -73,9 +74,11 @@ test('Scenario 11: killed in the middle of signing out, nothing of A reaches B',
   expect(await deviceContents()).not.toMatch(/private|a@example/);
 });
 
-test('signing out wipes the tokens, the cache and the drafts', async () => {
+test('signing out wipes the tokens, the cache, the drafts and picked photos', async () => {
   await leaveTraces();
+  BlobUtil.fs.unlink.mockClear();
   await signOut();
+  expect(BlobUtil.fs.unlink).toHaveBeenCalledWith('/cache/ImagePicker');
   await jest.advanceTimersByTimeAsync(1000);
   expect(await tokenStore.read()).toBeNull();
   expect(await deviceContents()).not.toMatch(/private/);

@@ -4,6 +4,7 @@ import { Problem } from '@/domain/problem';
 import { closeAccountStorage, openAccountStorage } from './accountStorage';
 import { markUnreachable } from './connectivity';
 import { observable } from './observable';
+import { erasePickedFiles } from './pickerCache';
 import { eraseQueryCache, openQueryCache } from './queryCache';
 import { tokenStore } from './tokenStore';
 import { asProblem, createTransport, isWorthRetrying } from './transport';
@@ -34,10 +35,11 @@ async function close({ eraseDrafts }: { eraseDrafts: boolean }) {
   credentials = null;
   await tokenStore.clear();
   session.set({ ready: true, userId: null });
-  await Promise.all([eraseQueryCache(), closeAccountStorage({ erase: eraseDrafts })]);
+  await Promise.all([eraseQueryCache(), erasePickedFiles(), closeAccountStorage({ erase: eraseDrafts })]);
 }
 
 export async function restoreSession() {
+  void erasePickedFiles();
   credentials = await readStored().catch(() => null);
   if (credentials) return open(credentials.userId);
   await eraseQueryCache();
