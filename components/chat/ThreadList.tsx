@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ListCell } from '@/components/ui/ListCell';
 import { PagedList } from '@/components/ui/PagedList';
 import { space } from '@/constants/theme';
 import { toCityTime } from '@/domain/cityTime';
@@ -22,7 +21,6 @@ export function ThreadList({ shelf, empty }: { shelf: ThreadShelf; empty: ReactE
       empty={empty}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ThreadRow thread={item} today={today} />}
-      CellRendererComponent={ListCell}
       ItemSeparatorComponent={null}
       contentContainerStyle={query.items ? styles.rows : styles.waiting}
     />

@@ -17,7 +17,6 @@ import { FilterBar } from './FilterBar';
 import { FilterPanel } from './FilterPanel';
 import { Freshness } from './Freshness';
 import { JobCard } from './JobCard';
-import { KeepMeasured } from './KeepMeasured';
 import { NoJobs } from './NoJobs';
 
 export function JobsScreen() {
@@ -55,7 +54,6 @@ export function JobsScreen() {
   return (
     <Screen scroll={false} header={<PageTitle title={t('common.tab.jobs')} action={tally} />}>
       <FilterBar {...filtering} panelOpen={panelOpen} onTogglePanel={togglePanel} />
-      <KeepMeasured />
       <PagedList
         ref={list}
         testID="job-list"

@@ -6,6 +6,8 @@ import { View, StyleSheet, ActivityIndicator } from 'react-native';
 import { colors, space } from '@/constants/theme';
 
 import { Placeholders } from './Placeholders';
+import { KeepMeasured } from './KeepMeasured';
+import { ListCell } from './ListCell';
 import { LoadFailure } from './LoadFailure';
 
 type Props<T> = Omit<FlashListProps<T>, 'data'> & {
@@ -26,31 +28,35 @@ export function PagedList<T>({ query, rows, empty, ...list }: Props<T>) {
     <Placeholders />
   );
   return (
-    <FlashList
-      data={rows}
-      ListEmptyComponent={rows ? empty : unloaded}
-      ListFooterComponent={
-        query.isFetchNextPageError ? (
-          <LoadFailure error={query.error} onRetry={query.fetchNextPage} />
-        ) : query.isFetchingNextPage ? (
-          <ActivityIndicator aria-hidden color={colors.brand} style={styles.more} />
-        ) : null
-      }
-      ItemSeparatorComponent={Gap}
-      contentContainerStyle={styles.content}
-      showsVerticalScrollIndicator={false}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReachedThreshold={1}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-      }}
-      refreshing={pulled}
-      onRefresh={() => {
-        setPulled(true);
-        void query.refetch().finally(() => setPulled(false));
-      }}
-      {...list}
-    />
+    <>
+      <KeepMeasured />
+      <FlashList
+        CellRendererComponent={ListCell}
+        data={rows}
+        ListEmptyComponent={rows ? empty : unloaded}
+        ListFooterComponent={
+          query.isFetchNextPageError ? (
+            <LoadFailure error={query.error} onRetry={query.fetchNextPage} />
+          ) : query.isFetchingNextPage ? (
+            <ActivityIndicator aria-hidden color={colors.brand} style={styles.more} />
+          ) : null
+        }
+        ItemSeparatorComponent={Gap}
+        contentContainerStyle={styles.content}
+        showsVerticalScrollIndicator={false}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReachedThreshold={1}
+        onEndReached={() => {
+          if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+        }}
+        refreshing={pulled}
+        onRefresh={() => {
+          setPulled(true);
+          void query.refetch().finally(() => setPulled(false));
+        }}
+        {...list}
+      />
+    </>
   );
 }
 
