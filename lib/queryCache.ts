@@ -76,6 +76,8 @@ export async function openQueryCache(userId: string) {
   const options = { queryClient, persister, buster: userId };
   // An unreadable cache is discarded by the library, and the app loads afresh.
   await persistQueryClientRestore({ ...options, maxAge: KEEP_MS }).catch(() => undefined);
+  // The app may have been killed before its last change was saved.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: {

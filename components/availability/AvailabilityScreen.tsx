@@ -21,7 +21,9 @@ export function AvailabilityScreen() {
   const { range } = useWeekWords();
   const navigation = useNavigation();
   const stored = useMe()?.student?.availability ?? [];
-  const [week, setWeek] = useState(stored);
+  // Until the first edit it follows the profile, whose saved copy may be out of date.
+  const [draft, setWeek] = useState<typeof stored>();
+  const week = draft ?? stored;
   const [saved, setSaved] = useState(false);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const form = useForm();
