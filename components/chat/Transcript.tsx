@@ -23,6 +23,8 @@ import { Marker } from './Marker';
 
 /** How far from the end the reader still counts as following the chat. */
 const NEAR_END = 120;
+/** After its rows change, FlashList corrects the offset for 100 ms, which can undo a scroll to the end. */
+const LIST_SETTLES_MS = 150;
 
 type Props = {
   thread: Thread;
@@ -74,6 +76,13 @@ export function Transcript({ thread, held, settled }: Props) {
     following.current = true;
     list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }, [justWritten]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    }, LIST_SETTLES_MS);
+    return () => clearTimeout(timer);
+  }, [complete, justWritten]);
 
   function track({
     nativeEvent: { contentOffset, contentSize, layoutMeasurement },
