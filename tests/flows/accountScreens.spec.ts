@@ -1,0 +1,135 @@
+import { newBusiness, newStudent, newUser, ok, publishAdvert, signInReviewer, test } from './support';
+import { button, field } from './support/accountSteps';
+import { say } from './support/chat';
+import { checkScreens, checkStates, PHONES } from './support/screens';
+
+const STUDENT = 'Maria de la Concepció Fernández-Villaverde i Puigdomènech';
+const BUSINESS = 'Cafeteria, Forn i Pastisseria Germans Casadevall-Montserrat';
+const REASON = 'The photo is blurred, so we cannot read the name. Please send a sharper one.';
+
+const words = (key) => (t) => t(key);
+const tap =
+  (...keys) =>
+  async (page, t) => {
+    for (const key of keys) await button(page, t(key)).last().click();
+  };
+
+const signedOut = [
+  { name: 'welcome', route: '/no-such-screen', shows: words('account.tagline') },
+  { name: 'sign-in', reach: tap('account.signIn'), shows: words('account.signInText') },
+  {
+    name: 'register',
+    reach: tap('account.toRegister', 'account.register'),
+    shows: words('account.registerText'),
+  },
+  { name: 'privacy', reach: tap('account.privacy'), shows: words('account.legal.keptTitle') },
+  { name: 'terms', reach: tap('common.back', 'account.terms'), shows: words('account.legal.data') },
+];
+
+const choose = (role) => async (page, t) => {
+  await page.getByRole('radio', { name: t(`account.${role}`) }).click();
+  await tap('common.continue')(page, t);
+};
+
+const studentSetup = [
+  { name: 'role', route: '/', shows: words('account.roleTitle') },
+  { name: 'student-details', reach: choose('student'), shows: words('account.aboutYouText') },
+  {
+    name: 'student-week',
+    async reach(page, t) {
+      for (const key of ['name', 'university', 'course'])
+        await field(page, t(`account.${key}`)).fill(STUDENT);
+      await page.getByRole('button', { name: /^(Neighbourhood|Barri)/ }).click();
+      await page.getByRole('radio', { name: /Sant Pere/ }).click();
+      await tap('common.continue')(page, t);
+    },
+    shows: words('account.yourWeekText'),
+  },
+  {
+    name: 'student-documents',
+    async reach(page, t) {
+      await page.getByRole('checkbox').first().click();
+      await tap('common.continue', 'account.submit')(page, t);
+    },
+    shows: words('account.documentsText'),
+  },
+];
+
+const businessSetup = [
+  { name: 'business-identity', route: '/', reach: tap('common.continue'), shows: words('account.taxId') },
+  {
+    name: 'business-contact',
+    async reach(page, t) {
+      await field(page, t('account.businessName')).fill(BUSINESS);
+      await field(page, t('account.taxId')).fill('b-1234567.4');
+      await page.getByRole('radio').first().click();
+      await tap('common.continue')(page, t);
+    },
+    shows: words('account.whereaboutsText'),
+  },
+];
+
+const studentScreens = [
+  { name: 'messages', route: '/messages', shows: () => BUSINESS },
+  { name: 'chat', reach: (page) => page.getByTestId('thread').click(), shows: words('chat.unreadDivider') },
+  { name: 'profile', route: '/profile', shows: () => STUDENT },
+  { name: 'language', reach: tap('account.language'), shows: words('account.phoneLanguage') },
+  {
+    name: 'delete',
+    reach: tap('common.close', 'account.deleteAccount'),
+    shows: words('account.deleteStudent'),
+  },
+  {
+    name: 'hidden-chats',
+    reach: tap('common.close', 'account.hiddenChats'),
+    shows: words('chat.emptyHidden'),
+  },
+  {
+    name: 'password',
+    reach: tap('common.back', 'account.changePassword', 'common.save'),
+    shows: words('account.newPassword'),
+  },
+  { name: 'edit-student', reach: tap('common.back', 'account.editProfile'), shows: words('account.save') },
+];
+
+const businessScreens = [
+  { name: 'business', route: '/business', shows: () => REASON },
+  { name: 'edit-business', reach: tap('account.fixIt'), shows: words('account.resubmit') },
+];
+
+for (const phone of PHONES) {
+  test(`the account and chat screens fit and are accessible in ${phone.language}`, async ({
+    server,
+    openApp,
+  }) => {
+    const student = await newStudent(server, { name: STUDENT, neighbourhood: 'n04' });
+    const business = await newBusiness(server, { name: BUSINESS });
+    const { id: advertId } = await publishAdvert(business, { title: 'Weekend barista for the terrace' });
+    const { id } = await ok(student.post('/applications', { advertId, answers: [] }));
+    const { threadId } = await ok(business.post(`/applications/${id}/status`, { status: 'shortlisted' }));
+    await say(server, student, threadId, 'Hello! I can start on Saturday.');
+    await say(server, business, threadId, `Read https://example.com/${'a'.repeat(60)} first.`);
+
+    const refused = await newBusiness(server, { name: BUSINESS, verified: false });
+    const decision = { verification: 'rejected', rejectReason: REASON, revision: 1 };
+    await ok((await signInReviewer(server)).post(`/review/businesses/${refused.businessId}`, decision));
+
+    await checkScreens(openApp, null, phone, signedOut);
+    await checkScreens(openApp, await newUser(server), phone, studentSetup);
+    await checkScreens(openApp, await newUser(server, 'business'), phone, businessSetup);
+    await checkScreens(openApp, student, phone, studentScreens);
+    await checkScreens(openApp, refused, phone, businessScreens);
+  });
+}
+
+test('each screen that loads data has its loading, error, empty and offline states', async ({
+  server,
+  openApp,
+}) => {
+  const student = await newStudent(server);
+  for (const screen of [
+    { name: 'start', route: '/profile', api: '/me', shows: student.name },
+    { name: 'messages', route: '/messages', api: '/threads', shows: 'No chats yet' },
+  ])
+    await checkStates(openApp, student, screen);
+});
