@@ -3,6 +3,11 @@ import { useState } from 'react';
 import type { Problem } from '@/domain/problem';
 import { type Checked, checkForm, type Rules } from '@/domain/rules';
 import { useT } from '@/lib/i18n';
+import { observable } from '@/lib/observable';
+import { withdrawRetry } from '@/lib/toast';
+
+/** Rises each time that a form is refused. */
+export const refusals = observable(0);
 
 const isWithin = (path: string | undefined, field: string) =>
   path === field || !!path?.startsWith(`${field}.`) || !!path?.startsWith(`${field}[`);
@@ -10,7 +15,16 @@ const isWithin = (path: string | undefined, field: string) =>
 /** A form's field errors, from the domain's rules or from the server. The values stay with the caller. */
 export function useForm() {
   const t = useT();
-  const [problems, setProblems] = useState<Problem[]>([]);
+  const [problems, show] = useState<Problem[]>([]);
+  const setProblems = (found: Problem[]) => {
+    show(found);
+    if (found.length > 0) refusals.set(refusals.get() + 1);
+  };
+  const keep = (stillHolds: (problem: Problem) => boolean) => {
+    // A retry would send what was typed before this edit.
+    withdrawRetry();
+    show((all) => all.filter(stillHolds));
+  };
   return {
     problems,
     setProblems,
@@ -25,7 +39,9 @@ export function useForm() {
       const problem = problems.find((candidate) => isWithin(candidate.field, field));
       return problem && t.problem(problem);
     },
-    clear: (field: string) => setProblems((all) => all.filter((problem) => !isWithin(problem.field, field))),
+    /** After an edit, call one of these two. */
+    keep,
+    clear: (field: string) => keep((problem) => !isWithin(problem.field, field)),
   };
 }
 

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Problem } from '@/domain/problem';
 import { asProblem } from '@/lib/http';
-import { showProblem } from '@/lib/toast';
+import { showProblem, withdrawRetry } from '@/lib/toast';
 
 import { type QueryRoot, refreshQueries } from './queryKeys';
 import type { Form } from './useForm';
@@ -24,7 +25,7 @@ export function useWrite<Input = void, Result = unknown>(
   { onDone, refresh = [], form, onProblem }: Options<Input, Result> = {},
 ) {
   const online = useOnline();
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, isError } = useMutation({
     mutationFn: (input: Input) => send(input),
     onSuccess: (result, input) => onDone?.(result, input),
     onError: (error, input): void => {
@@ -35,5 +36,7 @@ export function useWrite<Input = void, Result = unknown>(
     },
     onSettled: () => void refreshQueries(...refresh),
   });
+  // The offer ends when the user leaves the screen or sends again.
+  useEffect(() => (isError ? withdrawRetry : undefined), [isError]);
   return { run: mutate, busy: isPending, disabled: !online };
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
+import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
@@ -25,7 +26,6 @@ import { useT } from '@/lib/i18n';
 import { changeAdvert, postAdvert } from '@/services/ownAdverts';
 
 import { AdvertFields } from './AdvertFields';
-import { LeaveGuard } from './LeaveGuard';
 import { QuestionFields } from './QuestionFields';
 import { ShiftFields } from './ShiftFields';
 import { TemplatePicker } from './TemplatePicker';
@@ -58,7 +58,7 @@ export function AdvertEditor({ advert }: { advert?: OwnAdvert }) {
     // Errors go as they are fixed, and no new ones appear until the next save.
     const result = checkAdvertForm(next, aim);
     const left = result.ok ? [] : result.problems;
-    form.setProblems(left.filter(({ field }) => form.problems.some((shown) => shown.field === field)));
+    form.keep((shown) => left.some(({ field }) => field === shown.field));
   }
 
   function submit(target: AdvertState) {

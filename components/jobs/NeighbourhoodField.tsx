@@ -1,11 +1,7 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
 
-import { FieldError } from '@/components/ui/FieldError';
-import { Icon } from '@/components/ui/Icon';
+import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Sheet } from '@/components/ui/Sheet';
-import { Txt } from '@/components/ui/Txt';
-import { colors, corner, space } from '@/constants/theme';
 import { areaName } from '@/domain/areas';
 import { useT } from '@/lib/i18n';
 
@@ -17,29 +13,16 @@ export function NeighbourhoodField({ value, onChange, error }: Props) {
   const t = useT();
   const [open, setOpen] = useState(false);
   const label = t('jobs.areas.label');
-  const shown = value ? areaName(value) : t('jobs.areas.choose');
   return (
-    <View style={styles.field}>
-      <Txt kind="label" color={colors.secondary}>
-        {label}
-      </Txt>
-      <Pressable
-        role="button"
-        aria-label={`${label}: ${shown}`}
+    <>
+      <ChoiceField
+        label={label}
+        icon="location-outline"
+        value={value && areaName(value)}
+        placeholder={t('jobs.areas.choose')}
+        error={error}
         onPress={() => setOpen(true)}
-        style={({ pressed }) => [
-          styles.box,
-          !!error && { borderColor: colors.error },
-          pressed && { opacity: 0.85 },
-        ]}
-      >
-        <Icon name="location-outline" size={18} color={colors.muted} />
-        <Txt color={value ? colors.ink : colors.muted} style={styles.value}>
-          {shown}
-        </Txt>
-        <Icon name="chevron-down" size={18} color={colors.muted} />
-      </Pressable>
-      <FieldError message={error} />
+      />
       <Sheet open={open} title={label} onClose={() => setOpen(false)}>
         <AreaList
           isChosen={(code) => code === value}
@@ -49,22 +32,6 @@ export function NeighbourhoodField({ value, onChange, error }: Props) {
           }}
         />
       </Sheet>
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 6 },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: corner.control,
-    borderWidth: 1.5,
-    borderColor: colors.inputOutline,
-    backgroundColor: colors.field,
-  },
-  value: { flex: 1 },
-});

@@ -1,33 +1,34 @@
-import { View } from 'react-native';
+import { useState } from 'react';
 
-import { colors, corner, space } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 
-import { FieldError } from './FieldError';
+import { Field } from './Field';
 import type { WallFieldProps } from './PickerField';
-import { Txt } from './Txt';
 
 export function DateField({ label, value, onChange, error }: WallFieldProps) {
+  const [focused, setFocused] = useState(false);
   return (
-    <View style={{ gap: 6 }}>
-      <Txt kind="label" color={colors.secondary}>
-        {label}
-      </Txt>
+    <Field label={label} error={error} focused={focused}>
       <input
         type="date"
         aria-label={label}
+        aria-invalid={!!error}
         max="9999-12-31"
         value={value}
         onChange={(event) => onChange(event.target.value)}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         style={{
-          padding: `14px ${space.lg}px`,
-          border: `1.5px solid ${error ? colors.error : colors.inputOutline}`,
-          borderRadius: corner.control,
-          background: colors.field,
+          flex: 1,
+          minWidth: 0,
+          padding: '13px 0',
+          border: 0,
+          outline: 0,
+          background: 'none',
           color: colors.ink,
-          font: '15px system-ui, sans-serif',
+          font: '16px system-ui, sans-serif',
         }}
       />
-      <FieldError message={error} />
-    </View>
+    </Field>
   );
 }

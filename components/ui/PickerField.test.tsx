@@ -14,7 +14,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('./Icon', () => ({ Icon: () => null }));
 
 function openPicker(label) {
-  fireEvent.press(screen.getByRole('button', { name: label }));
+  fireEvent.press(screen.getByRole('button', { name: new RegExp(`^${label}: `) }));
   return (Platform.OS === 'android' ? DateTimePickerAndroid.open : DateTimePicker).mock.lastCall[0];
 }
 

@@ -3,14 +3,12 @@ import DateTimePicker, {
   type DateTimePickerEvent,
 } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
-import { colors, corner, space } from '@/constants/theme';
 import { useT } from '@/lib/i18n';
 
-import { FieldError } from './FieldError';
-import { Icon } from './Icon';
-import { Txt } from './Txt';
+import { ChoiceField } from './ChoiceField';
+import { Field } from './Field';
 
 export type WallFieldProps = {
   label: string;
@@ -41,55 +39,27 @@ export function PickerField({ label, error, mode, shown, wallTime, onPick }: Pro
     },
   };
   const open = () => {
+    Keyboard.dismiss();
     if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...picker, is24Hour: true });
     // The iOS control cannot be empty, so what it first shows becomes the value.
     onPick(wallTime);
     setRevealed(true);
   };
-  const box = [styles.box, { borderColor: error ? colors.error : colors.inputOutline }];
+  if (revealed && shown) {
+    return (
+      <Field label={label} error={error}>
+        {/* iOS takes the 24-hour clock from the locale alone. */}
+        <DateTimePicker
+          {...picker}
+          display="compact"
+          themeVariant="light"
+          locale={mode === 'time' || t.language === 'en' ? 'en-GB' : t.language}
+          accessibilityLabel={label}
+        />
+      </Field>
+    );
+  }
   return (
-    <View style={styles.field}>
-      <Txt kind="label" color={colors.secondary}>
-        {label}
-      </Txt>
-      {revealed && shown ? (
-        <View style={box}>
-          {/* iOS takes the 24-hour clock from the locale alone. */}
-          <DateTimePicker
-            {...picker}
-            display="compact"
-            themeVariant="light"
-            locale={mode === 'time' ? 'en-GB' : undefined}
-            accessibilityLabel={label}
-          />
-        </View>
-      ) : (
-        <Pressable
-          role="button"
-          aria-label={label}
-          aria-valuetext={shown}
-          onPress={open}
-          style={({ pressed }) => [box, pressed && { opacity: 0.85 }]}
-        >
-          <Icon name={mode === 'time' ? 'time-outline' : 'calendar-outline'} color={colors.muted} />
-          <Txt color={shown ? colors.ink : colors.muted}>{shown || t('desk.choose')}</Txt>
-        </Pressable>
-      )}
-      <FieldError message={error} />
-    </View>
+    <ChoiceField label={label} error={error} value={shown} placeholder={t('desk.choose')} onPress={open} />
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 6 },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    minHeight: 50,
-    paddingHorizontal: space.lg,
-    borderWidth: 1.5,
-    borderRadius: corner.control,
-    backgroundColor: colors.field,
-  },
-});

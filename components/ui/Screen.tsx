@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, StyleSheet } from 'react-native';
 
 import { colors, space } from '@/constants/theme';
 import { useTopInset } from '@/hooks/useTopInset';
+
+import { FormContent } from './FormContent';
 
 type Props = {
   /** A `TopBar`, `PageTitle` or other header, which handles the top inset itself. */
@@ -16,6 +18,7 @@ type Props = {
 };
 
 export function Screen({ header, footer, scroll = true, children }: Props) {
+  const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const top = useTopInset();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -23,13 +26,17 @@ export function Screen({ header, footer, scroll = true, children }: Props) {
       {header}
       {scroll ? (
         <KeyboardAwareScrollView
+          ref={scroller}
+          keyboardDismissMode="interactive"
           bottomOffset={space.end}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           tabIndex={0}
-          contentContainerStyle={[styles.content, { paddingBottom: space.end + bottom }]}
+          contentContainerStyle={styles.grow}
         >
-          {children}
+          <FormContent scroller={scroller} style={[styles.content, { paddingBottom: space.end + bottom }]}>
+            {children}
+          </FormContent>
         </KeyboardAwareScrollView>
       ) : (
         children
@@ -41,6 +48,7 @@ export function Screen({ header, footer, scroll = true, children }: Props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
+  grow: { flexGrow: 1 },
   content: { flexGrow: 1, gap: space.lg, padding: space.gutter },
   footer: {
     gap: space.sm,

@@ -19,6 +19,7 @@ export const common: typeof english = {
   signOut: 'Tanca la sessió',
   crashed: 'Alguna cosa ha fallat',
   reviewersUseConsole: 'Els revisors treballen a la consola web, no en aquesta app.',
+  leave: { title: 'Vols descartar els canvis?', text: 'Tens canvis sense desar.', discard: 'Descarta' },
   day: {
     d0: 'Dilluns',
     d1: 'Dimarts',

@@ -60,9 +60,6 @@ export const desk: typeof english = {
     unverified:
       'Podràs publicar quan el nostre equip verifiqui el teu negoci. Mentrestant, desa’l com a esborrany.',
     checkFields: 'No s’ha desat. Revisa els camps en vermell.',
-    leaveTitle: 'Vols descartar els canvis?',
-    leaveText: 'Aquest anunci té canvis sense desar.',
-    discard: 'Descarta',
   },
   apply: {
     button: 'Inscriu-m’hi',

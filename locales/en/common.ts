@@ -17,6 +17,7 @@ export const common = {
   signOut: 'Sign out',
   crashed: 'Something went wrong',
   reviewersUseConsole: 'Reviewers work in the web console, not in this app.',
+  leave: { title: 'Discard your changes?', text: 'You have changes that are not saved.', discard: 'Discard' },
   day: {
     d0: 'Monday',
     d1: 'Tuesday',

@@ -56,9 +56,6 @@ export const desk = {
     save: 'Save changes',
     unverified: 'You can publish once our team has verified your business. Save it as a draft meanwhile.',
     checkFields: 'Not saved. Check the fields marked in red.',
-    leaveTitle: 'Discard your changes?',
-    leaveText: 'This advert has changes that are not saved.',
-    discard: 'Discard',
   },
   apply: {
     button: 'Apply',

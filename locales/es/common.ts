@@ -19,6 +19,7 @@ export const common: typeof english = {
   signOut: 'Cerrar sesión',
   crashed: 'Algo ha fallado',
   reviewersUseConsole: 'Los revisores trabajan en la consola web, no en esta app.',
+  leave: { title: '¿Descartar los cambios?', text: 'Tienes cambios sin guardar.', discard: 'Descartar' },
   day: {
     d0: 'Lunes',
     d1: 'Martes',

@@ -61,9 +61,6 @@ export const desk: typeof english = {
     unverified:
       'Podrás publicar cuando nuestro equipo verifique tu negocio. Mientras tanto, guárdalo como borrador.',
     checkFields: 'No se ha guardado. Revisa los campos en rojo.',
-    leaveTitle: '¿Descartar los cambios?',
-    leaveText: 'Este anuncio tiene cambios sin guardar.',
-    discard: 'Descartar',
   },
   apply: {
     button: 'Inscribirme',
