@@ -5,12 +5,13 @@ import { colors, corner } from '@/constants/theme';
 import { Txt } from './Txt';
 
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
-  const initials = name
+  const letters = name
     .trim()
     .split(/\s+/)
-    .slice(0, 2)
-    .map((word) => Array.from(word)[0])
-    .join('');
+    .map((word) => Array.from(word)[0] ?? '');
+  // Skips the "de" and "i" of a name that is written with capitals.
+  const capitals = letters.filter((letter) => letter !== letter.toLowerCase());
+  const initials = (capitals.length > 0 ? capitals : letters).slice(0, 2).join('');
   const sum = Array.from(name).reduce((total, letter) => total + letter.charCodeAt(0), 0);
   const backgroundColor = colors.avatars[sum % colors.avatars.length];
   return (
