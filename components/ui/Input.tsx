@@ -1,20 +1,14 @@
-import { useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors } from '@/constants/theme';
 
 import { Field, type FieldProps } from './Field';
 
-export function Input({
-  label,
-  error,
-  hint,
-  icon,
-  style,
-  onFocus,
-  onBlur,
-  ...rest
-}: TextInputProps & FieldProps) {
+/** `action` is a button inside the box, after the text. */
+type Props = TextInputProps & FieldProps & { ref?: Ref<TextInput>; action?: ReactNode };
+
+export function Input({ label, error, hint, icon, action, style, onFocus, onBlur, ...rest }: Props) {
   const [focused, setFocused] = useState(false);
   return (
     <Field label={label} error={error} hint={hint} icon={icon} focused={focused}>
@@ -33,6 +27,7 @@ export function Input({
         }}
         style={[styles.typed, rest.multiline && styles.tall, style]}
       />
+      {action}
     </Field>
   );
 }
