@@ -8,7 +8,15 @@ export default defineConfig({
   build: {
     outDir: '../dist/console',
     emptyOutDir: true,
-    rolldownOptions: { checks: { moduleLevelDirective: false } },
+    rolldownOptions: {
+      checks: { moduleLevelDirective: false },
+      // The web app loads the second by its name, to show a CV.
+      input: { index: 'index.html', drawPages: 'src/cases/drawPages.ts' },
+      preserveEntrySignatures: 'exports-only',
+      output: {
+        entryFileNames: ({ name }) => (name === 'drawPages' ? 'pdf/[name].js' : 'assets/[name]-[hash].js'),
+      },
+    },
   },
   plugins: [
     {

@@ -1,11 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
-import { space } from '@/constants/theme';
 import { useT } from '@/lib/i18n';
 import { fetchCv } from '@/services/applications';
 
@@ -14,7 +12,6 @@ import { PdfView } from './PdfView';
 type Props = { cvKey: string; name: string };
 
 function CvDocument({ cvKey, name }: Props) {
-  const { height } = useWindowDimensions();
   // Fetched through our own client, which renews the token, and forgotten on closing.
   const cv = useQuery({
     queryKey: ['cv', cvKey],
@@ -22,11 +19,7 @@ function CvDocument({ cvKey, name }: Props) {
     gcTime: 0,
     staleTime: Infinity,
   });
-  return (
-    <View style={{ height: height * 0.7, gap: space.md }}>
-      <QueryView query={cv}>{(file) => <PdfView file={file} name={name} />}</QueryView>
-    </View>
-  );
+  return <QueryView query={cv}>{(file) => <PdfView file={file} name={name} />}</QueryView>;
 }
 
 export function CvButton({ cvKey, name }: Props) {
@@ -41,7 +34,7 @@ export function CvButton({ cvKey, name }: Props) {
         kind="outlined"
         onPress={() => setOpen(true)}
       />
-      <Sheet open={open} title={title} onClose={() => setOpen(false)}>
+      <Sheet tall open={open} title={title} onClose={() => setOpen(false)}>
         <CvDocument cvKey={cvKey} name={title} />
       </Sheet>
     </>

@@ -9,32 +9,34 @@ import { useT } from '@/lib/i18n';
 export type PdfViewProps = { file: Blob; name: string };
 
 // The viewer reads from a copy on disk. With one name there is never more than one to erase.
-const cacheFileName = 'viewed-cv.pdf';
-const eraseCopy = () =>
-  void BlobUtil.fs.unlink(`${BlobUtil.fs.dirs.CacheDir}/${cacheFileName}`).catch(() => undefined);
+const COPY = `${BlobUtil.fs.dirs.CacheDir}/viewed-cv.pdf`;
+const eraseCopy = () => BlobUtil.fs.unlink(COPY).catch(() => undefined);
 
 // The app may have been killed with a CV open.
-eraseCopy();
+void eraseCopy();
+
+/** Given a data URI, the viewer deletes and writes its own copy at once, and the delete can come second. */
+async function writeCopy(file: Blob) {
+  const reader = new FileReader();
+  await new Promise((resolve, reject) => {
+    reader.onload = resolve;
+    reader.onerror = reject;
+    reader.readAsDataURL(file);
+  });
+  await BlobUtil.fs.writeFile(COPY, String(reader.result).replace(/^[^,]*,/, ''), 'base64');
+}
 
 export function PdfView({ file }: PdfViewProps) {
   const t = useT();
-  const [uri, setUri] = useState<string>();
-  const [failed, setFailed] = useState(false);
+  const [state, setState] = useState<'written' | 'failed'>();
   useEffect(() => {
-    const reader = new FileReader();
-    reader.onload = () => setUri(String(reader.result).replace(/^data:[^,]*/, 'data:application/pdf;base64'));
-    reader.onerror = () => setFailed(true);
-    reader.readAsDataURL(file);
-    return eraseCopy;
+    const writing = writeCopy(file).then(
+      () => setState('written'),
+      () => setState('failed'),
+    );
+    return () => void writing.then(eraseCopy);
   }, [file]);
-  if (failed) return <Notice tone="problem" text={t('desk.detail.cvFailed')} />;
-  if (!uri) return <Placeholders />;
-  return (
-    <Pdf
-      source={{ uri, cacheFileName }}
-      trustAllCerts={false}
-      onError={() => setFailed(true)}
-      style={{ flex: 1 }}
-    />
-  );
+  if (!state) return <Placeholders />;
+  if (state === 'failed') return <Notice tone="problem" text={t('desk.detail.cvFailed')} />;
+  return <Pdf source={{ uri: `file://${COPY}` }} onError={() => setState('failed')} style={{ flex: 1 }} />;
 }

@@ -1,5 +1,7 @@
 import fs from 'node:fs';
 
+import sharp from 'sharp';
+
 import { addDays, toCityTime } from '../../domain/cityTime';
 import {
   checkScreen,
@@ -57,6 +59,7 @@ test('Acceptance 4: a verified student applies with two answers, and finds it un
   await typeAnswers(page);
   await checkScreen(page, 'apply-sheet');
   await button(page, 'Send application').click();
+  await expect(page.getByText('Application sent')).toBeVisible();
   await expect(button(page, 'View application')).toBeVisible();
 
   await button(page, 'Back').click();
@@ -112,12 +115,14 @@ test('Acceptance 6: the business sees profile, CV, availability and answers, and
   await checkScreen(page, 'applicant');
   await expect.poll(async () => (await ok(business.get('/me/badges'))).applications).toBe(0);
   await button(page, 'View CV').click();
-  await expect(page.getByTitle('CV Laia Puig')).toHaveAttribute('src', /^blob:/);
+  const drawn = await page.getByAltText('Page 1 of 1').getAttribute('src');
+  const [red] = (await sharp(Buffer.from(drawn.split(',')[1], 'base64')).stats()).channels;
+  expect([red.min < 50, red.mean > 250], 'black words on a white page').toEqual([true, true]);
   const downloading = page.waitForEvent(
     'download',
     (file) => file.suggestedFilename() === 'CV Laia Puig.pdf',
   );
-  await page.getByRole('link', { name: 'Download CV' }).click();
+  await button(page, 'Download CV').click();
   expect(fs.readFileSync(await (await downloading).path())).toEqual(
     await ok(student.get(`/files/${student.cvKey}`)),
   );
