@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { Application, ApplicationPage } from '@/domain/api/applications';
-import { limits } from '@/domain/limits';
+import type { Status } from '@/domain/statuses';
 import { isWorthRetrying } from '@/lib/http';
 import { queryClient } from '@/lib/queryCache';
 import { fetchApplication, listApplications, readApplicationNews } from '@/services/applications';
@@ -15,15 +15,16 @@ import { useWrite } from './useWrite';
 export const useOwnApplications = () =>
   usePagedQuery({
     queryKey: ['applications', 'own'],
-    fetchPage: (cursor, signal) => listApplications({ cursor, limit: limits.pageSize }, signal),
+    fetchPage: (cursor, signal) => listApplications({ cursor, sort: 'status' }, signal),
     persist: true,
   });
 
 /** Students' details are not stored on a business's phone. */
-export const useApplicants = (advertId?: string) =>
+export const useApplicants = (advertId?: string, status?: readonly Status[]) =>
   usePagedQuery({
-    queryKey: ['applications', 'received', advertId],
-    fetchPage: (cursor, signal) => listApplications({ cursor, advertId }, signal),
+    queryKey: ['applications', 'received', advertId, status],
+    fetchPage: (cursor, signal) => listApplications({ cursor, advertId, status }, signal),
+    keepPrevious: true,
   });
 
 const findListed = (id: string) =>

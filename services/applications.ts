@@ -1,12 +1,16 @@
 import type { Application, ApplicationPage, Appointment } from '@/domain/api/applications';
-import type { PageQuery } from '@/domain/api/common';
+import { limits } from '@/domain/limits';
 import type { Status } from '@/domain/statuses';
 import { http } from '@/lib/http';
 
 export type Meeting = Omit<Appointment, 'kind'>;
 
-export const listApplications = async (params: PageQuery & { advertId?: string }, signal: AbortSignal) =>
-  (await http.get<ApplicationPage>('/applications', { params, signal })).data;
+type ListQuery = { cursor?: string; advertId?: string; status?: readonly Status[]; sort?: 'status' };
+
+/** In the largest pages, since each change reloads every page that has been read. */
+export const listApplications = async (query: ListQuery, signal: AbortSignal) =>
+  (await http.get<ApplicationPage>('/applications', { params: { ...query, limit: limits.pageSize }, signal }))
+    .data;
 
 const pathOf = (id: string) => `/applications/${encodeURIComponent(id)}`;
 

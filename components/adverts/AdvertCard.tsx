@@ -45,7 +45,7 @@ export function AdvertCard({ advert, verified, onEnd }: Props) {
       </Txt>
       <View style={styles.line}>
         <Txt kind="caption" color={colors.muted} style={styles.grow}>
-          {t('desk.adverts.hoursAWeek', { hours: format.hours(totalMinutes(shifts)) })}
+          {shifts.length > 0 && t('desk.adverts.hoursAWeek', { hours: format.hours(totalMinutes(shifts)) })}
         </Txt>
         {advert.payPerHour !== null && (
           <Txt kind="label" color={colors.brand}>
@@ -54,6 +54,7 @@ export function AdvertCard({ advert, verified, onEnd }: Props) {
         )}
       </View>
       {advert.takenDown && <Notice tone="problem" text={t('desk.adverts.takenDown')} />}
+      {state === 'live' && !verified && <Notice tone="waiting" text={t('desk.adverts.paused')} />}
       <View style={styles.actions}>
         {state !== 'draft' && (
           <Button
@@ -67,7 +68,9 @@ export function AdvertCard({ advert, verified, onEnd }: Props) {
             kind={newApplicantCount > 0 ? 'filled' : 'outlined'}
             style={styles.wide}
             // Without the group, the web router takes the start of "/applicants" for its base path, "/app".
-            onPress={() => router.navigate({ pathname: '/(business)/applicants', params: { advertId: id } })}
+            onPress={() =>
+              router.navigate({ pathname: '/(business)/applicants', params: { advertId: id, show: 'all' } })
+            }
           />
         )}
         <Button

@@ -1,10 +1,11 @@
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow, sharedWidth } from '@/components/ui/ButtonRow';
 import { FieldError } from '@/components/ui/FieldError';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { Txt } from '@/components/ui/Txt';
@@ -23,6 +24,7 @@ import { useForm } from '@/hooks/useForm';
 import { useMe } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
 import { useT } from '@/lib/i18n';
+import { showDone } from '@/lib/toast';
 import { changeAdvert, postAdvert } from '@/services/ownAdverts';
 
 import { AdvertFields } from './AdvertFields';
@@ -34,7 +36,11 @@ export function AdvertEditor({ advert }: { advert?: OwnAdvert }) {
   const t = useT();
   const form = useForm();
   const business = useMe()?.business;
-  const [initial] = useState(() => toAdvertForm(advert ?? { neighbourhood: business?.neighbourhood }));
+  const [clientId] = useState(randomUUID);
+  const [initial] = useState(() => {
+    const stored = toAdvertForm(advert ?? { neighbourhood: business?.neighbourhood });
+    return t.language === 'en' ? stored : { ...stored, payPerHour: stored.payPerHour.replace('.', ',') };
+  });
   const [values, setValues] = useState(initial);
   const [aim, setAim] = useState<AdvertState>();
   const [saved, setSaved] = useState(false);
@@ -45,18 +51,22 @@ export function AdvertEditor({ advert }: { advert?: OwnAdvert }) {
   const send = (body: AdvertBody) =>
     advert
       ? changeAdvert(advert.id, { ...body, state: body.state === state ? undefined : body.state })
-      : postAdvert(body);
+      : postAdvert(body, clientId);
   const save = useWrite(send, {
     refresh: ['ownAdverts', 'applications', 'me'],
-    onDone: () => setSaved(true),
+    onDone: (result) => {
+      setSaved(true);
+      showDone(
+        t(state === 'draft' && result.state === 'live' ? 'desk.editor.published' : 'desk.editor.saved'),
+      );
+    },
   });
 
   function change(changes: Partial<AdvertForm>) {
     const next = { ...values, ...changes };
     setValues(next);
-    if (!aim) return;
     // Errors go as they are fixed, and no new ones appear until the next save.
-    const result = checkAdvertForm(next, aim);
+    const result = checkAdvertForm(next, aim ?? state);
     const left = result.ok ? [] : result.problems;
     form.keep((shown) => left.some(({ field }) => field === shown.field));
   }
@@ -72,27 +82,26 @@ export function AdvertEditor({ advert }: { advert?: OwnAdvert }) {
     busy: save.busy && aim === target,
     disabled: save.disabled || save.busy || saved || (target !== state && !verified),
     onPress: () => submit(target),
-    style: styles.button,
+    style: sharedWidth,
   });
   const footer = (
     <>
       {form.problems.length > 0 && <FieldError message={t('desk.editor.checkFields')} />}
-      {state === 'draft' && !verified && <Notice tone="waiting" text={t('desk.editor.unverified')} />}
-      <View style={styles.line}>
+      {state === 'draft' && !verified && (
+        <Txt kind="caption" color={colors.amber}>
+          {t('desk.editor.unverified')}
+        </Txt>
+      )}
+      <ButtonRow>
         {state === 'draft' ? (
           <>
-            <Button
-              label={t('desk.editor.saveDraft')}
-              icon="bookmark-outline"
-              kind="outlined"
-              {...button('draft')}
-            />
-            <Button label={t('desk.editor.publish')} icon="rocket-outline" {...button('live')} />
+            <Button label={t('desk.editor.saveDraft')} kind="outlined" {...button('draft')} />
+            <Button label={t('desk.editor.publish')} {...button('live')} />
           </>
         ) : (
           <Button label={t('desk.editor.save')} {...button(state)} />
         )}
-      </View>
+      </ButtonRow>
     </>
   );
   const done = countCompleted(values);
@@ -123,7 +132,6 @@ export function AdvertEditor({ advert }: { advert?: OwnAdvert }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  button: { flex: 1, paddingHorizontal: space.sm },
   track: { flex: 1, height: 6, borderRadius: corner.round, backgroundColor: colors.tinted },
   fill: { height: 6, borderRadius: corner.round, backgroundColor: colors.brand },
 });

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { StageGuard } from '@/components/navigation/StageGuard';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
@@ -21,5 +22,7 @@ function SavedAdvert({ id }: { id: string }) {
 
 export function AdvertScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return id === 'new' ? <AdvertEditor /> : <SavedAdvert id={id} />;
+  return (
+    <StageGuard allow={['business']}>{id === 'new' ? <AdvertEditor /> : <SavedAdvert id={id} />}</StageGuard>
+  );
 }

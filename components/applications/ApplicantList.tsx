@@ -1,106 +1,95 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { VerificationNotice } from '@/components/account/VerificationNotice';
+import { Badge } from '@/components/ui/Badge';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { PagedList } from '@/components/ui/PagedList';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
 import { Txt } from '@/components/ui/Txt';
+import { statusLooks } from '@/constants/statusLooks';
 import { colors, space } from '@/constants/theme';
+import type { Application } from '@/domain/api/applications';
 import { useApplicants } from '@/hooks/useApplications';
-import { useOwnAdverts } from '@/hooks/useOwnAdverts';
 import { asProblem } from '@/lib/http';
 import { useT } from '@/lib/i18n';
 
+import { AdvertChoice } from './AdvertChoice';
 import { StatusCard } from './StatusCard';
-import { StatusCounts } from './StatusCounts';
+import { type Stage, STAGES, StatusCounts } from './StatusCounts';
 
-function AdvertChoice({ advertId }: { advertId?: string }) {
+const CHOICES: Stage[] = ['all', 'fresh', 'talking', 'hired'];
+
+function ApplicantCard({ application }: { application: Application }) {
   const t = useT();
-  const adverts = useOwnAdverts();
-  const choices = adverts.items?.filter(
-    ({ id, state, applicantCount }) => state === 'live' || applicantCount > 0 || id === advertId,
-  );
+  const { student, advert, status, overlapPct } = application;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.rail}
-      contentContainerStyle={styles.pills}
+    <StatusCard
+      application={application}
+      title={student?.name ?? t('common.deletedUser')}
+      subtitle={student?.university}
+      figure={t('desk.applicants.fit', { percent: overlapPct })}
     >
-      <Chip
-        pill
-        role="radio"
-        label={t('desk.applicants.all')}
-        chosen={!advertId}
-        onPress={() => router.setParams({ advertId: undefined })}
-      />
-      {choices?.map(({ id, title, applicantCount }) => (
-        <Chip
-          key={id}
-          pill
-          role="radio"
-          label={title ?? ''}
-          count={applicantCount}
-          chosen={id === advertId}
-          onPress={() => router.setParams({ advertId: id })}
-        />
-      ))}
-      {adverts.hasNextPage && (
-        <Button
-          label={t('desk.applicants.more')}
-          kind="bare"
-          size="small"
-          busy={adverts.isFetchingNextPage}
-          onPress={adverts.fetchNextPage}
-        />
-      )}
-    </ScrollView>
+      <View style={styles.line}>
+        <Txt kind="label" color={colors.secondary} numberOfLines={1} style={styles.advert}>
+          {advert.title}
+        </Txt>
+        <Badge label={t(`common.status.${status}`)} hue={statusLooks[status].text} />
+      </View>
+    </StatusCard>
   );
 }
 
 export function ApplicantList() {
   const t = useT();
-  const { advertId } = useLocalSearchParams<{ advertId?: string }>();
-  const applicants = useApplicants(advertId);
-  const barred = !!applicants.error && asProblem(applicants.error).code === 'not_verified';
+  const { advertId, show } = useLocalSearchParams<{ advertId?: string; show?: string }>();
+  const stage = CHOICES.find((choice) => choice === show) ?? 'all';
+  const applicants = useApplicants(advertId, stage === 'all' ? undefined : STAGES[stage]);
+  const title = t('desk.applicants.title');
+  if (applicants.error && asProblem(applicants.error).code === 'not_verified') {
+    return (
+      <Screen header={<PageTitle dark title={title} />}>
+        <EmptyView emoji="🔒" title={t('desk.applicants.suspended')} />
+        <VerificationNotice />
+      </Screen>
+    );
+  }
+  const counts = (
+    <StatusCounts
+      stages={CHOICES}
+      counts={applicants.firstPage?.counts}
+      choice={{ stage, onChoose: (chosen) => router.setParams({ show: chosen }) }}
+    />
+  );
   return (
     <Screen
       scroll={false}
       header={
-        <PageTitle dark title={t('desk.applicants.title')}>
-          <StatusCounts counts={barred ? undefined : applicants.firstPage?.counts} />
+        <PageTitle dark title={title}>
+          {counts}
         </PageTitle>
       }
     >
-      <AdvertChoice advertId={advertId} />
       <PagedList
+        // Another choice starts at the top.
+        key={`${advertId} ${stage}`}
         query={applicants}
-        rows={barred ? [] : applicants.items}
+        rows={applicants.isPlaceholderData ? undefined : applicants.items}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <StatusCard
-            application={item}
-            title={item.student?.name ?? t('common.deletedUser')}
-            subtitle={item.student?.university}
-            figure={t('desk.applicants.fit', { percent: item.overlapPct })}
-          >
-            <Txt kind="label" color={colors.secondary} numberOfLines={1}>
-              {item.advert.title}
-            </Txt>
-          </StatusCard>
-        )}
+        renderItem={({ item }) => <ApplicantCard application={item} />}
+        ListHeaderComponent={
+          <AdvertChoice advertId={advertId} onChoose={(id) => router.setParams({ advertId: id })} />
+        }
         empty={
-          barred ? (
-            <EmptyView emoji="🔒" title={t('desk.applicants.suspended')} />
-          ) : (
+          stage === 'all' ? (
             <EmptyView
               emoji="🌱"
               title={t('desk.applicants.emptyTitle')}
               text={t('desk.applicants.emptyText')}
             />
+          ) : (
+            <EmptyView emoji="🌱" title={t('desk.applicants.emptyStage')} />
           )
         }
       />
@@ -109,6 +98,6 @@ export function ApplicantList() {
 }
 
 const styles = StyleSheet.create({
-  rail: { flexGrow: 0, flexShrink: 0 },
-  pills: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  advert: { flex: 1 },
 });

@@ -27,7 +27,7 @@ export function ApplicationList() {
       scroll={false}
       header={
         <PageTitle dark title={t('desk.applications.title')}>
-          <StatusCounts counts={counts} />
+          <StatusCounts stages={['open', 'meeting', 'won']} counts={counts} />
         </PageTitle>
       }
     >

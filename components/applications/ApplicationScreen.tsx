@@ -12,18 +12,22 @@ import { TopBar } from '@/components/ui/TopBar';
 import { Txt } from '@/components/ui/Txt';
 import { colors } from '@/constants/theme';
 import type { Application } from '@/domain/api/applications';
-import type { Role } from '@/domain/statuses';
+import { isFinal, needsAppointment, type Role } from '@/domain/statuses';
 import { useApplication } from '@/hooks/useApplications';
 import { useMe } from '@/hooks/useMe';
 import { useT } from '@/lib/i18n';
 
 import { ApplicantSummary, JobSummary } from './ApplicationSummaries';
 import { AppointmentNotice } from './AppointmentNotice';
+import { RescheduleButton } from './AppointmentSheet';
 import { MoveButtons } from './MoveButtons';
 import { Stepper } from './Stepper';
 import { Timeline } from './Timeline';
 
 type Props = { application: Application; role: Role };
+
+/** Only a business gets the CV, and a block takes its moves away with it. */
+const isDeciding = ({ student, status }: Application) => !!student?.cvKey && !isFinal(status);
 
 function OtherPartyMenu({ application: { advert, student, studentId }, role }: Props) {
   const { ownerUserId, name } = advert.business;
@@ -48,6 +52,9 @@ function ApplicationBody({ application, role }: Props) {
         <JobSummary application={application} />
       )}
       <AppointmentNotice application={application} />
+      {isDeciding(application) && needsAppointment(status) && (
+        <RescheduleButton application={application} kind={status} />
+      )}
       {threadId && (
         <Button
           label={t('desk.detail.chat')}
@@ -78,7 +85,7 @@ function ApplicationBody({ application, role }: Props) {
         <Stepper application={application} />
         <Timeline history={application.history} />
       </Card>
-      <MoveButtons application={application} role={role} />
+      {role === 'student' && !isFinal(status) && <MoveButtons application={application} role={role} />}
     </>
   );
 }
@@ -95,8 +102,9 @@ export function ApplicationScreen() {
       action={query.data && <OtherPartyMenu application={query.data} role={role} />}
     />
   );
+  const footer = query.data && isDeciding(query.data) && <MoveButtons application={query.data} role={role} />;
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={footer}>
       <QueryView query={query}>
         {(application) => <ApplicationBody application={application} role={role} />}
       </QueryView>

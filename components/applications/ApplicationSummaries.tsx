@@ -12,7 +12,6 @@ import { statusLooks } from '@/constants/statusLooks';
 import { colors, space } from '@/constants/theme';
 import type { Application } from '@/domain/api/applications';
 import { areaName } from '@/domain/areas';
-import { hasFallenThrough } from '@/domain/statuses';
 import { useFormat } from '@/hooks/useFormat';
 import { useT } from '@/lib/i18n';
 
@@ -27,8 +26,11 @@ function Standing({ application: { status, overlapPct }, lead }: Props & { lead:
       <Txt kind="strong" style={styles.lead}>
         {lead}
       </Txt>
-      <Badge label={t('desk.applicants.fit', { percent: overlapPct })} />
-      <Badge label={t(`common.status.${status}`)} hue={statusLooks[status].text} />
+      <View style={styles.badges}>
+        {' '}
+        <Badge label={t('desk.applicants.fit', { percent: overlapPct })} />
+        <Badge label={t(`common.status.${status}`)} hue={statusLooks[status].text} />
+      </View>
     </View>
   );
 }
@@ -58,7 +60,7 @@ export function JobSummary({ application }: Props) {
 
 export function ApplicantSummary({ application }: Props) {
   const t = useT();
-  const { student, advert, status } = application;
+  const { student, advert } = application;
   const name = student?.name ?? t('common.deletedUser');
   const facts = [
     student?.university,
@@ -78,9 +80,7 @@ export function ApplicantSummary({ application }: Props) {
       </View>
       <Standing application={application} lead={advert.title} />
       {student?.cvKey && <CvButton cvKey={student.cvKey} name={name} />}
-      {student && hasFallenThrough(status) && (
-        <Notice text={t('desk.detail.restricted')} icon="lock-closed-outline" />
-      )}
+      {student && !student.cvKey && <Notice text={t('desk.detail.restricted')} icon="lock-closed-outline" />}
     </Card>
   );
 }
@@ -88,5 +88,6 @@ export function ApplicantSummary({ application }: Props) {
 const styles = StyleSheet.create({
   person: { alignItems: 'center', gap: space.sm },
   standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.sm },
   lead: { flexGrow: 1, flexShrink: 1 },
 });

@@ -26,7 +26,7 @@ export function ApplySheet({ job, typed, form, write, onType, onSend, onClose }:
   return (
     <ConfirmSheet
       open
-      title={t('desk.apply.title', { title: job.title })}
+      title={t('desk.apply.title')}
       text={t('desk.apply.intro', { business: job.business.name })}
       confirmLabel={t('desk.apply.send')}
       busy={write.busy}

@@ -1,13 +1,15 @@
 import { Notice } from '@/components/ui/Notice';
 import type { Application } from '@/domain/api/applications';
-import { isFinal } from '@/domain/statuses';
+import { needsAppointment } from '@/domain/statuses';
 import { useFormat } from '@/hooks/useFormat';
 import { useT } from '@/lib/i18n';
 
 export function AppointmentNotice({ application: { appointment, status } }: { application: Application }) {
   const t = useT();
   const format = useFormat();
-  if (!appointment || isFinal(status)) return null;
+  if (!needsAppointment(status)) return null;
+  if (!appointment)
+    return <Notice tone="waiting" icon="calendar-outline" text={t('desk.detail.cancelled')} />;
   const { kind, at, place } = appointment;
   return (
     <Notice

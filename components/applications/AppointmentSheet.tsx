@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DateField } from '@/components/ui/DateField';
 import { Input } from '@/components/ui/Input';
@@ -15,6 +16,7 @@ import { startTime } from '@/domain/weekRules';
 import { useApplicationChange } from '@/hooks/useApplications';
 import { useForm } from '@/hooks/useForm';
 import { useMe } from '@/hooks/useMe';
+import { useOnline } from '@/hooks/useOnline';
 import { useT } from '@/lib/i18n';
 import { type Meeting, moveApplication, rescheduleAppointment } from '@/services/applications';
 
@@ -80,5 +82,23 @@ export function AppointmentSheet({ application: { id, status, appointment }, kin
         onChangeText={edit('place')}
       />
     </ConfirmSheet>
+  );
+}
+
+export function RescheduleButton(sheet: Omit<Props, 'onClose'>) {
+  const t = useT();
+  const online = useOnline();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label={t('desk.moves.reschedule')}
+        icon="calendar-outline"
+        kind="outlined"
+        disabled={!online}
+        onPress={() => setOpen(true)}
+      />
+      {open && <AppointmentSheet {...sheet} onClose={() => setOpen(false)} />}
+    </>
   );
 }

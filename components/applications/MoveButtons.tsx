@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow, sharedWidth } from '@/components/ui/ButtonRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { Notice } from '@/components/ui/Notice';
+import { Txt } from '@/components/ui/Txt';
+import { colors } from '@/constants/theme';
 import type { Application } from '@/domain/api/applications';
 import { hasFallenThrough, legalMoves, needsAppointment, type Role, type Status } from '@/domain/statuses';
 import { useApplicationChange } from '@/hooks/useApplications';
@@ -20,30 +22,27 @@ export function MoveButtons({ application, role }: { application: Application; r
   const close = () => setAsking(undefined);
   const move = useApplicationChange((to: Move) => moveApplication(id, to), { onDone: close });
   const moves = legalMoves(status, role).filter((to) => to !== 'applied');
-  if (moves.length === 0) return null;
-  const disabled = move.disabled || move.busy;
   return (
     <>
-      {move.disabled && <Notice text={t('desk.offline')} />}
-      {role === 'business' && needsAppointment(status) && (
-        <Button
-          label={t('desk.moves.reschedule')}
-          icon="calendar-outline"
-          kind="outlined"
-          disabled={disabled}
-          onPress={() => setAsking(status)}
-        />
+      {move.disabled && (
+        <Txt kind="caption" color={colors.secondary}>
+          {t('desk.offline')}
+        </Txt>
       )}
-      {moves.map((to, index) => (
-        <Button
-          key={to}
-          label={t(`desk.moves.${to}`)}
-          kind={hasFallenThrough(to) ? 'dangerOutlined' : index === 0 ? 'filled' : 'outlined'}
-          busy={move.busy && to === 'shortlisted' && !asking}
-          disabled={disabled}
-          onPress={() => (to === 'shortlisted' ? move.run(to) : setAsking(to))}
-        />
-      ))}
+      <ButtonRow>
+        {moves.map((to, index) => (
+          <Button
+            key={to}
+            size={moves.length > 2 ? 'small' : 'medium'}
+            label={t(`desk.moves.${to}`)}
+            kind={hasFallenThrough(to) ? 'dangerOutlined' : index === 0 ? 'filled' : 'outlined'}
+            busy={move.busy && to === 'shortlisted' && !asking}
+            disabled={move.disabled || move.busy}
+            style={sharedWidth}
+            onPress={() => (to === 'shortlisted' ? move.run(to) : setAsking(to))}
+          />
+        ))}
+      </ButtonRow>
       {asking &&
         (needsAppointment(asking) ? (
           <AppointmentSheet application={application} kind={asking} onClose={close} />

@@ -2,13 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { statusLooks } from '@/constants/statusLooks';
 import { colors, corner, space } from '@/constants/theme';
 import type { Application } from '@/domain/api/applications';
-import { useT } from '@/lib/i18n';
 
 import { AppointmentNotice } from './AppointmentNotice';
 
@@ -21,7 +19,6 @@ type Props = {
 };
 
 export function StatusCard({ application, title, subtitle, figure, children }: Props) {
-  const t = useT();
   const look = statusLooks[application.status];
   return (
     <Pressable
@@ -42,20 +39,19 @@ export function StatusCard({ application, title, subtitle, figure, children }: P
           <Txt kind="heading" numberOfLines={2}>
             {title}
           </Txt>
-          <Txt kind="caption" color={colors.secondary} numberOfLines={2}>
-            {subtitle}
-          </Txt>
-        </View>
-        <View style={styles.figure}>
-          <Txt kind="label" color={colors.onDark}>
-            {figure}
-          </Txt>
+          <View style={[styles.line, styles.wrapping]}>
+            <Txt kind="caption" color={colors.secondary} numberOfLines={2} style={styles.subtitle}>
+              {subtitle}
+            </Txt>
+            <View style={styles.figure}>
+              <Txt kind="label" color={colors.onDark}>
+                {figure}
+              </Txt>
+            </View>
+          </View>
         </View>
       </View>
-      <View style={styles.line}>
-        <View style={styles.words}>{children}</View>
-        <Badge label={t(`common.status.${application.status}`)} hue={look.text} />
-      </View>
+      {children}
       <AppointmentNotice application={application} />
     </Pressable>
   );
@@ -72,11 +68,13 @@ const styles = StyleSheet.create({
   },
   pressed: { opacity: 0.92, transform: [{ scale: 0.985 }] },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  tile: { padding: 9, borderRadius: 10 },
-  words: { flex: 1 },
+  tile: { alignSelf: 'flex-start', padding: 9, borderRadius: 10 },
+  words: { flex: 1, gap: 2 },
+  wrapping: { flexWrap: 'wrap', rowGap: space.xs },
+  subtitle: { flex: 1, minWidth: '50%' },
   figure: {
     paddingHorizontal: 10,
-    paddingVertical: 5,
+    paddingVertical: space.xs,
     borderRadius: corner.round,
     backgroundColor: colors.forest,
   },

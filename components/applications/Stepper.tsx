@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
@@ -17,9 +17,13 @@ function stepsOf({ history, status }: Application): Status[] {
   ];
 }
 
-/** A picture of the timeline, which says the same in words. */
+const WIDTH_FOR_FIVE_NAMES = 360;
+
+/** A picture of the timeline, which says the same in words. It gives way on a narrow screen or to large text. */
 export function Stepper({ application }: { application: Application }) {
   const t = useT();
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < WIDTH_FOR_FIVE_NAMES) return null;
   const steps = stepsOf(application);
   const reached = application.history.length;
   const hue = (index: number) => (index < reached ? colors.brand : colors.faint);
@@ -53,7 +57,7 @@ export function Stepper({ application }: { application: Application }) {
 
 const styles = StyleSheet.create({
   steps: { flexDirection: 'row', marginHorizontal: -space.sm },
-  step: { flex: 1, gap: space.xs },
+  step: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   track: { flexDirection: 'row', alignItems: 'center' },
   link: { flex: 1, height: 2 },
   dot: { width: 22, height: 22, alignItems: 'center', justifyContent: 'center', borderRadius: corner.round },

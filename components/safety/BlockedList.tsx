@@ -8,7 +8,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { Txt } from '@/components/ui/Txt';
-import { colors } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import type { Block } from '@/domain/api/safety';
 import { useBlockedList, useUnblock } from '@/hooks/useBlocks';
 import { useFormat } from '@/hooks/useFormat';
@@ -20,13 +20,15 @@ function BlockedRow({ block }: { block: Block }) {
   const unblock = useUnblock();
   const name = block.name ?? t('common.deletedUser');
   return (
-    <Card style={styles.person}>
-      <Avatar name={name} />
-      <View style={styles.words}>
-        <Txt kind="heading">{name}</Txt>
-        <Txt kind="caption" color={colors.muted}>
-          {t('desk.safety.since', { when: format.dateTime(block.createdAt) })}
-        </Txt>
+    <Card>
+      <View style={styles.person}>
+        <Avatar name={name} />
+        <View style={styles.words}>
+          <Txt kind="heading">{name}</Txt>
+          <Txt kind="caption" color={colors.muted}>
+            {t('desk.safety.since', { when: format.dateTime(block.createdAt) })}
+          </Txt>
+        </View>
       </View>
       <Button
         label={t('desk.safety.unblock')}
@@ -57,6 +59,6 @@ export function BlockedList() {
 }
 
 const styles = StyleSheet.create({
-  person: { flexDirection: 'row', alignItems: 'center' },
+  person: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
 });

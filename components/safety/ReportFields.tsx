@@ -36,14 +36,17 @@ export function ReportFields({ value, onChange, form, withChat }: Props) {
           />
         ))}
       </View>
-      <FieldError message={form.error('reason')} />
+      <FieldError message={form.error('reason') && t('desk.safety.noReason')} />
       <Input
         label={t('desk.safety.note')}
         multiline
         value={value.note}
         error={form.error('note')}
         hint={t('desk.safety.private')}
-        onChangeText={(note) => onChange({ ...value, note })}
+        onChangeText={(note) => {
+          onChange({ ...value, note });
+          form.clear('note');
+        }}
       />
       {withChat && <Notice text={t('desk.safety.withChat')} />}
     </>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View, StyleSheet } from 'react-native';
 
-import { colors, space } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import { useT } from '@/lib/i18n';
 
 import { Txt } from './Txt';
 import { Button } from './Button';
+import { ButtonRow, sharedWidth } from './ButtonRow';
 import { Sheet } from './Sheet';
 
 type Props = {
@@ -33,17 +33,17 @@ export function ConfirmSheet({
 }: Props) {
   const t = useT();
   const footer = (
-    <View style={styles.buttons}>
-      <Button label={t('common.cancel')} kind="outlined" onPress={sheet.onClose} style={styles.half} />
+    <ButtonRow>
+      <Button label={t('common.cancel')} kind="outlined" onPress={sheet.onClose} style={sharedWidth} />
       <Button
         label={confirmLabel}
         kind={danger ? 'danger' : 'filled'}
         onPress={onConfirm}
         busy={busy}
         disabled={disabled}
-        style={styles.half}
+        style={sharedWidth}
       />
-    </View>
+    </ButtonRow>
   );
   return (
     <Sheet {...sheet} footer={footer}>
@@ -52,8 +52,3 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: space.md },
-  half: { flex: 1, paddingHorizontal: space.sm },
-});

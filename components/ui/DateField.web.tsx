@@ -26,7 +26,7 @@ export function DateField({ label, value, onChange, error }: WallFieldProps) {
           outline: 0,
           background: 'none',
           color: colors.ink,
-          font: '16px system-ui, sans-serif',
+          font: '16px -apple-system, "Segoe UI", Roboto, sans-serif',
         }}
       />
     </Field>

@@ -12,7 +12,7 @@ export const ca: TemplateTexts = {
     name: 'Cambrer/a',
     title: 'Cambrer/a de sala',
     description:
-      'Necessitem un reforç a la sala. Rebràs els clients, prendràs comandes, serviràs plats i begudes, cobraràs i ajudaràs a muntar i a recollir després del servei.\n\nBusquem algú a qui agradi treballar en equip i no li faci res estar dret. T’ensenyem la carta i el TPV. Cal català o castellà; valorem l’anglès.',
+      'Necessitem un reforç a la sala. Rebràs els clients, prendràs comandes, serviràs plats i begudes, cobraràs i ajudaràs a muntar i a recollir després del servei.\n\nBusquem algú a qui agradi treballar en equip i que aguanti bé dempeus. T’ensenyem la carta i el TPV. Cal català o castellà; valorem l’anglès.',
     questions: [
       'Has treballat a sala? On?',
       'En quins idiomes pots atendre una taula?',
@@ -27,26 +27,26 @@ export const ca: TemplateTexts = {
     questions: ['Has treballat de cara al públic o a caixa?', 'Quan podries començar?'],
   },
   hostel: {
-    name: 'Recepció d’alberg',
+    name: 'Recepció',
     title: 'Recepcionista d’alberg',
     description:
       'Seràs la primera cara que vegin els nostres hostes. Faràs entrades i sortides, gestionaràs reserves, atendràs trucades i missatges i els recomanaràs plans a la ciutat.\n\nNecessites un bon anglès i castellà, i mantenir la calma quan arriba molta gent alhora. Et formem en el nostre programa de reserves.',
     questions: ['Quins idiomes parles i amb quin nivell?', 'Has treballat mai en una recepció?'],
   },
   event: {
-    name: 'Personal d’esdeveniments',
+    name: 'Esdeveniments',
     title: 'Personal d’esdeveniments',
     description:
       'Ampliem el nostre equip d’esdeveniments. Validaràs entrades, rebràs i orientaràs el públic, portaràs el guarda-roba i ajudaràs en el muntatge i el desmuntatge.\n\nAbans de cada acte t’ho expliquem tot, així que no cal experiència. La puntualitat és imprescindible i gairebé tot el torn es fa dempeus.',
     questions: ['Has treballat en esdeveniments? En quins?', 'Quins idiomes parles?'],
   },
   tutor: {
-    name: 'Classes de repàs',
+    name: 'Repàs',
     title: 'Professor/a de repàs',
     description:
       'Busquem una persona pacient per fer repàs a alumnes de primària i ESO, en classes individuals o en grups petits. Els ajudaràs amb els deures, els resoldràs dubtes i preparareu els exàmens.\n\nEns agradaria comptar amb tu tot el curs. Per treballar amb menors necessites el certificat negatiu de delictes sexuals, que és gratuït.',
     questions: [
-      'Quines assignatures pots fer i fins a quin nivell?',
+      'De quines assignatures pots fer classe i fins a quin nivell?',
       'Pots fer classe en català, castellà o anglès?',
     ],
   },
@@ -54,11 +54,8 @@ export const ca: TemplateTexts = {
     name: 'Cangur',
     title: 'Cangur',
     description:
-      'Necessitem una persona afectuosa i responsable per tenir cura d’infants. Els recolliràs de l’escola, els donaràs el berenar, hi jugaràs i els ajudaràs amb els deures fins que torni la família.\n\nEns importa l’experiència amb infants i valorem la formació en primers auxilis. Per treballar amb menors necessites el certificat negatiu de delictes sexuals, que és gratuït.',
-    questions: [
-      'De quines edats has tingut cura i durant quant de temps?',
-      'Tens formació en primers auxilis?',
-    ],
+      'Necessitem una persona afectuosa i responsable per tenir cura d’infants. Els recolliràs de l’escola, els donaràs el berenar, jugareu plegats i els ajudaràs amb els deures fins que torni la família.\n\nEns importa l’experiència amb infants i valorem la formació en primers auxilis. Per treballar amb menors necessites el certificat negatiu de delictes sexuals, que és gratuït.',
+    questions: ['Has tingut cura d’infants? De quines edats?', 'Tens formació en primers auxilis?'],
   },
   blank: { name: 'En blanc', title: '', description: '', questions: [] },
 };

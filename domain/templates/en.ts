@@ -53,7 +53,7 @@ export const en = {
     title: 'Babysitter',
     description:
       'We need a caring, responsible person to look after children. You will pick them up from school, give them a snack, play with them and help with homework until their family is back.\n\nExperience with children matters to us, and first aid training is a plus. To work with minors you need the certificate of no sexual offences, which is free to request.',
-    questions: ['What ages have you looked after, and for how long?', 'Do you have any first aid training?'],
+    questions: ['Have you looked after children? Of what ages?', 'Do you have any first aid training?'],
   },
   blank: { name: 'Blank', title: '', description: '', questions: [] },
 };

@@ -5,7 +5,7 @@ export const es: TemplateTexts = {
     name: 'Barista',
     title: 'Barista',
     description:
-      'Buscamos barista con don de gentes para nuestra cafetería. Prepararás cafés, servirás desayunos y bollería, cobrarás y mantendrás la barra limpia y repuesta.\n\nSe valora experiencia con cafetera profesional, pero si tienes ganas te enseñamos. Pedimos puntualidad, calma en las horas punta y poder atender en castellano o catalán.',
+      'Buscamos barista con don de gentes para nuestra cafetería. Prepararás cafés, servirás desayunos y bollería, cobrarás y mantendrás la barra limpia y bien surtida.\n\nSe valora experiencia con cafetera profesional, pero si tienes ganas te enseñamos. Pedimos puntualidad, calma en las horas punta y poder atender en castellano o catalán.',
     questions: ['¿Has trabajado con cafetera profesional? ¿Dónde?', '¿Cuándo podrías empezar?'],
   },
   waiter: {
@@ -27,21 +27,21 @@ export const es: TemplateTexts = {
     questions: ['¿Has trabajado de cara al público o en caja?', '¿Cuándo podrías empezar?'],
   },
   hostel: {
-    name: 'Recepción de hostel',
-    title: 'Recepcionista de hostel',
+    name: 'Recepción',
+    title: 'Recepcionista de albergue',
     description:
       'Serás la primera cara que vean nuestros huéspedes. Harás entradas y salidas, gestionarás reservas, atenderás llamadas y mensajes y les recomendarás planes en la ciudad.\n\nNecesitas buen inglés y castellano, y mantener la calma cuando llegan varias personas a la vez. Te formamos en nuestro programa de reservas.',
     questions: ['¿Qué idiomas hablas y con qué nivel?', '¿Has trabajado antes en una recepción?'],
   },
   event: {
-    name: 'Personal de eventos',
+    name: 'Eventos',
     title: 'Personal de eventos',
     description:
       'Ampliamos nuestro equipo de eventos. Validarás entradas, recibirás y orientarás al público, llevarás el guardarropa y ayudarás en el montaje y el desmontaje.\n\nAntes de cada evento te lo explicamos todo, así que no hace falta experiencia. La puntualidad es imprescindible y casi todo el turno es de pie.',
     questions: ['¿Has trabajado en eventos? ¿En cuáles?', '¿Qué idiomas hablas?'],
   },
   tutor: {
-    name: 'Clases de repaso',
+    name: 'Repaso',
     title: 'Profesor/a de repaso',
     description:
       'Buscamos a una persona paciente para dar repaso a alumnos de primaria y ESO, en clases individuales o en grupos pequeños. Les ayudarás con los deberes, resolverás sus dudas y prepararás con ellos los exámenes.\n\nNos gustaría contar contigo todo el curso. Para trabajar con menores necesitas el certificado negativo de delitos sexuales, que es gratuito.',
@@ -55,10 +55,7 @@ export const es: TemplateTexts = {
     title: 'Canguro',
     description:
       'Necesitamos a una persona cariñosa y responsable para cuidar de niños y niñas. Los recogerás del colegio, les darás la merienda, jugarás con ellos y les ayudarás con los deberes hasta que vuelva su familia.\n\nNos importa la experiencia con niños y se valora formación en primeros auxilios. Para trabajar con menores necesitas el certificado negativo de delitos sexuales, que es gratuito.',
-    questions: [
-      '¿De qué edades has cuidado y durante cuánto tiempo?',
-      '¿Tienes formación en primeros auxilios?',
-    ],
+    questions: ['¿Has cuidado a niños? ¿De qué edades?', '¿Tienes formación en primeros auxilios?'],
   },
   blank: { name: 'En blanco', title: '', description: '', questions: [] },
 };
