@@ -24,6 +24,11 @@ export function LeaveGuard({ changed, saved }: { changed: boolean; saved: boolea
     if (saved) goBack();
   }, [saved]);
   if (!exit) return null;
+  const stay = () => {
+    // The browser's own Back button has already changed the address.
+    if (Platform.OS === 'web' && exit.type === 'RESET') history.forward();
+    setExit(undefined);
+  };
   return (
     <ConfirmSheet
       open
@@ -32,7 +37,7 @@ export function LeaveGuard({ changed, saved }: { changed: boolean; saved: boolea
       text={t('common.leave.text')}
       confirmLabel={t('common.leave.discard')}
       onConfirm={() => navigation.dispatch(exit)}
-      onClose={() => setExit(undefined)}
+      onClose={stay}
     />
   );
 }

@@ -19,19 +19,23 @@ type Props = { text: string; tone?: keyof typeof tones; icon?: IconName; childre
 export function Notice({ text, tone = 'info', icon, children }: Props) {
   const { hue } = tones[tone];
   return (
-    <View style={[styles.notice, { borderColor: wash(hue, 0.4), backgroundColor: wash(hue, 0.05) }]}>
-      <Icon name={icon ?? tones[tone].icon} color={hue} />
-      <View style={styles.words}>
-        <Txt kind="label" color={hue}>
-          {text}
-        </Txt>
-        {children}
+    <View style={styles.backing}>
+      <View style={[styles.notice, { borderColor: wash(hue, 0.4), backgroundColor: wash(hue, 0.05) }]}>
+        <Icon name={icon ?? tones[tone].icon} color={hue} />
+        <View style={styles.words}>
+          <Txt kind="label" color={hue}>
+            {text}
+          </Txt>
+          {children}
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The wash needs white under it to keep its contrast on a tinted card.
+  backing: { borderRadius: corner.control, backgroundColor: colors.card },
   notice: {
     flexDirection: 'row',
     gap: space.sm,

@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   body: { gap: space.md },
 });

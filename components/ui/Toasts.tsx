@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { View, StyleSheet } from 'react-native';
 
-import { colors, corner, shadow } from '@/constants/theme';
+import { corner, shadow } from '@/constants/theme';
 import { useT } from '@/lib/i18n';
 import { passToastOn } from '@/lib/toast';
 
@@ -43,5 +43,5 @@ export function Toasts() {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '90%', borderRadius: corner.control, backgroundColor: colors.card, ...shadow.medium },
+  toast: { width: '90%', borderRadius: corner.control, ...shadow.medium },
 });
