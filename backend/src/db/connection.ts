@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 
 import type { Config } from '../config';
 import { OperatorError } from '../operatorError';
-import { migrate } from './migrations';
+import { migrate } from './migrate';
 import type { Database, Db } from './tables';
 
 // Counts and counters stay far below 2^53.

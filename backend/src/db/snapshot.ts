@@ -7,11 +7,12 @@ export type SnapshotPart = { table: string; rows: string } | { sequence: string;
 
 const ROWS_PER_PART = 1000;
 
-/** Ours, without the migrator's own and the socket adapter's scratch table. */
+/** Ours, without the migrator's own and the unlogged ones, which hold nothing that lasts. */
 async function listTables(db: Db) {
   const { rows } = await sql<{ name: string }>`
-    select tablename as name from pg_tables
-    where schemaname = current_schema() and tablename !~ '^(kysely|socket_io)_'`.execute(db);
+    select relname as name from pg_class
+    where relnamespace = current_schema()::regnamespace and relkind = 'r' and relpersistence = 'p'
+      and relname !~ '^kysely_'`.execute(db);
   return rows.map(({ name }) => name);
 }
 

@@ -74,7 +74,7 @@ export async function cleanUp(context: Context) {
   await inBatches(() => eraseDecidedDocuments(context));
   await inBatches(() => eraseUnusedUploads(context));
   await eraseStrayBytes(context);
-  for (const table of ['sessions', 'one_time_codes'] as const) {
+  for (const table of ['sessions', 'one_time_codes', 'wrong_guesses'] as const) {
     await context.db.deleteFrom(table).where('expires_at', '<', new Date()).execute();
   }
 }

@@ -4,6 +4,8 @@ import { ipKeyGenerator, type Options, rateLimit } from 'express-rate-limit';
 import { Problem } from '../../../domain/problem';
 import { cleanText } from '../../../domain/rules';
 import type { Config } from '../config';
+import type { Context } from '../context';
+import { guessCounts } from '../db/guessCounts';
 import { claimsOf } from './authenticate';
 
 const limiter = (config: Config, limit: number, minutes: number, options: Partial<Options>) =>
@@ -35,18 +37,23 @@ export const uploadLimit = (config: Config) => limiter(config, 60, 60, { keyGene
 export const signUpLimit = (config: Config) => limiter(config, 300, 60, { keyGenerator: byAddress });
 export const anonymousLimit = (config: Config) => limiter(config, 3000, 1, { keyGenerator: byAddress });
 
-export const failedSignInLimit = (config: Config) =>
-  limiter(config, 10, 15, {
+const guessLimit = (context: Context, options: Partial<Options>) =>
+  limiter(context.config, 10, 15, {
+    store: guessCounts(context, 15),
+    skipSuccessfulRequests: true,
+    ...options,
+  });
+
+export const failedSignInLimit = (context: Context) =>
+  guessLimit(context, {
     keyGenerator: byAddressAndEmail,
     skip: (req) => req.body?.email === undefined,
-    skipSuccessfulRequests: true,
     requestWasSuccessful: (_req, res) => res.statusCode !== 401,
   });
 
 /** For signed-in calls that ask for the password again, so that a borrowed phone can't guess it. */
-export const wrongPasswordLimit = (config: Config) =>
-  limiter(config, 10, 15, {
+export const wrongPasswordLimit = (context: Context) =>
+  guessLimit(context, {
     keyGenerator: byUser,
-    skipSuccessfulRequests: true,
     requestWasSuccessful: (_req, res) => res.locals.problemCode !== 'wrong_password',
   });

@@ -8,7 +8,7 @@ import { validate } from '../middleware/validate';
 import { eraseAccount } from '../services/accountDeletion';
 
 export function accountDeletionRoutes(context: Context) {
-  return Router().delete('/me', wrongPasswordLimit(context.config), async (req, res) => {
+  return Router().delete('/me', wrongPasswordLimit(context), async (req, res) => {
     const { password } = await validate(req.body, { password: typedPassword });
     await eraseAccount(context, caller(req), password);
     res.status(204).end();

@@ -19,7 +19,7 @@ export function authRoutes(context: Context) {
   const { config } = context;
   const router = Router();
   // The browser's pages share these counts with the app's own forms.
-  const guards = { signUp: signUpLimit(config), signIn: failedSignInLimit(config) };
+  const guards = { signUp: signUpLimit(config), signIn: failedSignInLimit(context) };
   router.use('/auth', anonymousLimit(config), jsonBody);
 
   router.get('/auth/about', (_req, res) => {

@@ -49,7 +49,7 @@ export function meRoutes(context: Context) {
     });
   }
 
-  router.put('/me/password', wrongPasswordLimit(context.config), async (req, res) => {
+  router.put('/me/password', wrongPasswordLimit(context), async (req, res) => {
     res.json(await changePassword(context, caller(req), await validate(req.body, passwordChangeRules)));
   });
 

@@ -18,6 +18,7 @@ type ReviewColumns = {
 };
 
 export type AccountTables = {
+  wrong_guesses: { key: string; hits: number; expires_at: Date };
   users: {
     /** Also the subject of the user's access tokens. */
     id: Generated<string>;
