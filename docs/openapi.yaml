@@ -217,6 +217,10 @@ paths:
     get:
       summary: The business's own adverts, newest first
       parameters:
+        - name: sort
+          in: query
+          description: Drafts, then live adverts, then closed ones
+          schema: { enum: [state] }
         - {
             name: state,
             in: query,
@@ -273,8 +277,17 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
     post:
       summary: Create a draft or a live advert
+      description: >
+        With a `clientId` that this business has sent before, the body replaces the content of the advert made
+        then, and that advert is the answer. Such a retry can publish a draft, and changes no other state.
       requestBody:
-        content: { application/json: { schema: { $ref: '#/components/schemas/AdvertForm' } } }
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdvertForm'
+              properties:
+                state: { enum: [draft, live], default: draft }
+                clientId: { type: string, maxLength: 200 }
       responses:
         '201':
           description: Created
@@ -322,8 +335,12 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Application' } } }
         default: { $ref: '#/components/responses/Refusal' }
     get:
-      summary: The caller's applications, newest first
+      summary: The caller's applications, newest first. Those on hold are left out
       parameters:
+        - name: sort
+          in: query
+          description: Grouped as trial, interview, shortlisted, applied, hired, rejected, withdrawn
+          schema: { enum: [status] }
         - { name: advertId, in: query, schema: { type: string } }
         - { name: status, in: query, schema: { type: array, items: { $ref: '#/components/schemas/Status' } } }
         - $ref: '#/components/parameters/cursor'
@@ -988,6 +1005,7 @@ components:
           appointment,
           overlapPct,
           threadId,
+          onHold,
           advert,
         ]
       properties:
@@ -1001,6 +1019,7 @@ components:
         appointment: { anyOf: [{ $ref: '#/components/schemas/Appointment' }, { type: 'null' }] }
         overlapPct: { type: integer }
         threadId: { type: [string, 'null'] }
+        onHold: { type: boolean, description: 'Under a block, or while the student is suspended' }
         advert: { $ref: '#/components/schemas/AppliedAdvert' }
         student: { anyOf: [{ $ref: '#/components/schemas/Applicant' }, { type: 'null' }] }
     ApplicationPage:
@@ -1358,7 +1377,7 @@ components:
         refreshToken: { type: string }
     StudentForm:
       type: object
-      required: [name, university, course, neighbourhood, availability, cvKey]
+      required: [name, university, course, neighbourhood, availability, cvKey, studyProofKey, idDocKey]
       properties:
         name: { type: string }
         university: { type: string }

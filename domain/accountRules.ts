@@ -14,7 +14,7 @@ export const emailAddress: Rule<string> = (input) => {
   return email;
 };
 
-/** Not trimmed: a space is as good a character as any in a password. */
+/** Not trimmed: in a password, a space counts like every other character. */
 export const typedPassword: Rule<string> = (input) => {
   if (input == null || input === '') throw new Problem('required');
   if (typeof input !== 'string') throw new Problem('invalid');

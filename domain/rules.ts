@@ -85,6 +85,11 @@ export const listOf =
     return input.map((item, index) => checkAt(`[${index}]`, rule, item));
   };
 
+/** A query parameter given once or several times. Repeated values count once. */
+export const repeatable =
+  <T>(rule: Rule<T>): Rule<T[]> =>
+  (input) => [...new Set([input].flat().map(rule))];
+
 export const objectOf =
   <R extends Rules>(rules: R): Rule<Checked<R>> =>
   (input) => {

@@ -9,6 +9,17 @@ export const STATUSES = [
 ] as const;
 export type Status = (typeof STATUSES)[number];
 
+/** The order of a list that is grouped by status: what is nearest to a hire first, and what is over last. */
+export const STATUS_GROUPS: readonly Status[] = [
+  'trial',
+  'interview',
+  'shortlisted',
+  'applied',
+  'hired',
+  'rejected',
+  'withdrawn',
+];
+
 export const ROLES = ['student', 'business'] as const;
 export type Role = (typeof ROLES)[number];
 

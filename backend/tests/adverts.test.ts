@@ -144,3 +144,16 @@ test('a business pages through its own adverts by state, and may have 500', asyn
   );
   assert.deepEqual(page.counts, { draft: 499, live: 1, closed: 0 });
 });
+
+test('retries with one clientId make one advert, which holds what was sent last', async () => {
+  const [shop, other] = [await newBusiness(server), await newBusiness(server)];
+  const save = (fields, owner = shop) => ok(owner.post('/adverts', advertBody({ clientId: 'a', ...fields })));
+  const [{ id }] = await Promise.all([save(), save(), save()]);
+  const live = await save({ title: 'Head barista', state: 'live' });
+  assert.deepEqual([live.id, live.title, live.state], [id, 'Head barista', 'live']);
+  assert.deepEqual(await save({ title: 'Head barista', state: 'draft' }), live);
+  await ok(shop.patch(`/adverts/${id}`, { state: 'closed' }));
+  assert.equal((await save({ state: 'live' })).state, 'closed');
+  assert.deepEqual((await ok(shop.get('/me/adverts'))).counts, { draft: 0, live: 0, closed: 1 });
+  assert.notEqual((await save({}, other)).id, id);
+});

@@ -82,6 +82,17 @@ test('a rejected student sees the reason, and resubmits by saving', async () => 
   assert.deepEqual([saved.verification, saved.rejectReason], ['pending', null]);
 });
 
+test('a rejected student’s grid alone just saves, even once her documents are erased', async () => {
+  const student = await newStudent(server, { verified: false });
+  await setStudent(student, { verification: 'rejected', reject_reason: 'Blurred', id_doc_key: null });
+  const availability = [{ day: 2, start: '09:00', end: '10:00' }];
+  const saved = await ok(student.patch('/me/student', { availability }));
+  assert.deepEqual(
+    [saved.verification, saved.rejectReason, saved.availability],
+    ['rejected', 'Blurred', availability],
+  );
+});
+
 test('a business is rechecked for a new name, tax ID or address, and a new address drops the old point', async () => {
   const location = { lat: 41.4, lon: 2.15 };
   const business = await newBusiness(server, { taxId: 'es b-1234567.4', location });

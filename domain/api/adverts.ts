@@ -83,5 +83,5 @@ export type OwnAdvert = {
   newApplicantCount: number;
 };
 
-/** `GET /me/adverts`, newest first; it takes `state`, repeatable. */
+/** `GET /me/adverts`, newest first or with `sort=state`; it takes `state`, repeatable. */
 export type OwnAdvertPage = Page<OwnAdvert> & { counts: Record<AdvertState, number> };

@@ -27,6 +27,8 @@ export type Application = {
   appointment: Appointment | null;
   overlapPct: number;
   threadId: string | null;
+  /** Under a block, or while the student is suspended: in no list, and it can only be withdrawn. */
+  onHold: boolean;
   advert: {
     id: string;
     title: string;
@@ -42,5 +44,5 @@ export type Application = {
   student?: Applicant | null;
 };
 
-/** `GET /applications`, newest first; it takes `advertId` and a repeatable `status`, which `counts` ignores. */
+/** `GET /applications`, newest first or with `sort=status`. `counts` follows `advertId`, but not `status`. */
 export type ApplicationPage = Page<Application> & { counts: Partial<Record<Status, number>> };

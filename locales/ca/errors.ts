@@ -41,6 +41,7 @@ export const errors: typeof english = {
   advert_closed: 'Aquesta oferta s’ha tancat',
   advert_changed: 'El negoci ha canviat les preguntes. Revisa les respostes i torna-les a enviar.',
   illegal_move: 'Aquest pas ja no és possible.',
+  illegal_move_on_hold: 'Aquesta candidatura està en pausa i ara no es pot canviar.',
   illegal_move_taken_down: 'El nostre equip va retirar aquest anunci i no es pot reobrir.',
   stale_review: 'Aquest cas ha canviat o s’ha resolt des que el vas obrir.',
   last_reviewer: 'No es pot treure l’últim revisor.',

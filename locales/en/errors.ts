@@ -37,6 +37,7 @@ export const errors = {
   advert_closed: 'This job has closed',
   advert_changed: 'The business changed its questions. Check your answers and send again.',
   illegal_move: 'That step is no longer possible.',
+  illegal_move_on_hold: 'This application is on hold, so it can’t be changed now.',
   illegal_move_taken_down: 'Our team took this advert down, so it can’t be reopened.',
   stale_review: 'This case has changed or was decided since you opened it.',
   last_reviewer: 'The last reviewer can’t be removed.',

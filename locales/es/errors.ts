@@ -42,6 +42,7 @@ export const errors: typeof english = {
   advert_closed: 'Esta oferta se ha cerrado',
   advert_changed: 'El negocio ha cambiado sus preguntas. Revisa tus respuestas y vuelve a enviarlas.',
   illegal_move: 'Ese paso ya no es posible.',
+  illegal_move_on_hold: 'Esta candidatura está en pausa y ahora no se puede cambiar.',
   illegal_move_taken_down: 'Nuestro equipo retiró este anuncio y no se puede reabrir.',
   stale_review: 'Este caso ha cambiado o se ha resuelto desde que lo abriste.',
   last_reviewer: 'No se puede quitar al último revisor.',

@@ -1,4 +1,4 @@
-import { sendTexts, shortlistedScene } from '../../backend/tests/support/scene';
+import { sendTexts, shortlistedScene } from '../../backend/tests/support/hiring';
 import { checkScreen, expect, newBusiness, newStudent, ok, PASSWORD, signInReviewer, test } from './support';
 import { approveInConsole, openSection, signInToConsole } from './support/console';
 

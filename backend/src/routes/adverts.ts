@@ -4,21 +4,26 @@ import { draftAdvertRules } from '../../../domain/advertRules';
 import { JOB_SORTS } from '../../../domain/api/adverts';
 import { areaCode } from '../../../domain/areas';
 import { JOB_TYPES } from '../../../domain/jobTypes';
-import { allOptional, flag, objectOf, oneOf, optional, type Rule } from '../../../domain/rules';
+import { limits } from '../../../domain/limits';
+import {
+  allOptional,
+  flag,
+  nullable,
+  objectOf,
+  oneOf,
+  optional,
+  repeatable,
+  text,
+} from '../../../domain/rules';
 import { ADVERT_STATES } from '../../../domain/statuses';
 import { startTime, weekDay } from '../../../domain/weekRules';
 import type { Context } from '../context';
-import { cursorPart, pageRules, timePageRules } from '../db/paging';
+import { cursorPart, pageRules } from '../db/paging';
 import { caller, claimsOf } from '../middleware/authenticate';
 import { idParam, validate } from '../middleware/validate';
 import { createAdvert, deleteDraft, editAdvert } from '../services/adverts';
 import { listOwnAdverts, readAdvert } from '../services/advertViews';
 import { prepareJobSearch } from '../services/jobSearch';
-
-/** A query parameter given once or several times. Repeated values count once. */
-const repeatable =
-  <T>(rule: Rule<T>): Rule<T[]> =>
-  (input) => [...new Set([input].flat().map(rule))];
 
 const jobRequest = objectOf({
   ...allOptional({
@@ -35,10 +40,15 @@ const jobRequest = objectOf({
 
 const newAdvertRules = {
   ...draftAdvertRules,
+  clientId: nullable(text(limits.shortText)),
   state: (input: unknown) => oneOf(['draft', 'live'])(input ?? 'draft'),
 };
 const advertEditRules = allOptional({ ...draftAdvertRules, state: oneOf(ADVERT_STATES) });
-const ownListRules = { ...timePageRules, state: optional(repeatable(oneOf(ADVERT_STATES))) };
+const ownListRules = {
+  ...pageRules(cursorPart.number, cursorPart.instant, cursorPart.id),
+  state: optional(repeatable(oneOf(ADVERT_STATES))),
+  sort: optional(oneOf(['state'] as const)),
+};
 
 export function advertSearchRoutes(context: Context) {
   const searchJobs = prepareJobSearch(context);

@@ -2,8 +2,8 @@ import { Router } from 'express';
 
 import { appointmentRules } from '../../../domain/hiringRules';
 import { limits } from '../../../domain/limits';
-import { listOf, oneOf, optional, type Rule, text } from '../../../domain/rules';
-import { ROLES, type Status, STATUSES } from '../../../domain/statuses';
+import { listOf, oneOf, optional, repeatable, type Rule, text } from '../../../domain/rules';
+import { ROLES, STATUSES } from '../../../domain/statuses';
 import type { Context } from '../context';
 import { recordId } from '../db/ids';
 import { cursorPart, pageRules } from '../db/paging';
@@ -16,14 +16,17 @@ import { applyToAdvert } from '../services/applying';
 /** Checked by the service, once the refusals that rank higher are ruled out. */
 const checkedLater: Rule<unknown> = (input) => input;
 
-const statuses: Rule<Status[]> = (input) => [input ?? []].flat().map(oneOf(STATUSES));
-
 const applyRules = {
   advertId: text(limits.shortText),
   questions: optional(listOf(text(limits.shortText), limits.questions)),
   answers: checkedLater,
 };
-const listRules = { ...pageRules(cursorPart.number), advertId: optional(recordId), status: statuses };
+const listRules = {
+  ...pageRules(cursorPart.number, cursorPart.number),
+  advertId: optional(recordId),
+  status: optional(repeatable(oneOf(STATUSES))),
+  sort: optional(oneOf(['status'] as const)),
+};
 
 export function applicationRoutes(context: Context) {
   return Router()
@@ -33,8 +36,7 @@ export function applicationRoutes(context: Context) {
     })
     .get('/applications', async (req, res) => {
       const viewer = caller(req, ...ROLES);
-      const query = await validate({ status: req.query['status[]'], ...req.query }, listRules);
-      res.json(await listApplications(context, viewer, query));
+      res.json(await listApplications(context, viewer, await validate(req.query, listRules)));
     })
     .get('/applications/:id', async (req, res) => {
       res.json(await readApplication(context, caller(req, ...ROLES), idParam(req)));

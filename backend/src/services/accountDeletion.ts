@@ -10,6 +10,7 @@ import { confirmPassword } from './passwords';
 import { eraseSettledEvidence } from './reports';
 import { removeReviewer } from './review/team';
 import { type Account, signOutEverywhere } from './sessions';
+import { lockBusinessesAppliedTo } from './standing';
 import { changeThreads } from './threads';
 
 /** Takes the user out of every application and thread, and ends the open ones with `ending`. */
@@ -27,16 +28,9 @@ async function leaveApplications(tx: Tx, party: keyof Parties, userId: string, e
 }
 
 async function eraseStudent(tx: Tx, userId: string) {
-  const { db } = tx;
-  await db
-    .selectFrom('businesses')
-    .select('id')
-    .where('id', 'in', db.selectFrom('applications').select('business_id').where('student_id', '=', userId))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  await lockBusinessesAppliedTo(tx, userId);
   await leaveApplications(tx, 'student_id', userId, 'withdrawn');
-  await db.deleteFrom('student_profiles').where('user_id', '=', userId).execute();
+  await tx.db.deleteFrom('student_profiles').where('user_id', '=', userId).execute();
 }
 
 /** The row stays, empty, because students' applications still point at its adverts. */

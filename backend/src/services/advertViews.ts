@@ -4,10 +4,11 @@ import type { OwnAdvert, OwnAdvertPage } from '../../../domain/api/adverts';
 import { overlapPct } from '../../../domain/fit';
 import { centsToEuros } from '../../../domain/pay';
 import { Problem } from '../../../domain/problem';
-import type { AdvertState } from '../../../domain/statuses';
+import { ADVERT_STATES, type AdvertState } from '../../../domain/statuses';
 import type { Context } from '../context';
-import { type TimePage, toPage } from '../db/paging';
-import { alreadyApplied, blockedBetween } from './hiringSql';
+import { grouping } from '../db/grouping';
+import { toPage } from '../db/paging';
+import { alreadyApplied, blockedBetween, onHold } from './hiringSql';
 
 const withBusiness = ({ db }: Context) =>
   db.selectFrom('adverts').innerJoin('businesses', 'businesses.id', 'adverts.business_id');
@@ -21,7 +22,7 @@ const ownAdverts = (context: Context, ownerId: string) =>
         .selectFrom('applications')
         .select(sql<number>`count(*)`.as('count'))
         .whereRef('advert_id', '=', 'adverts.id')
-        .where(sql<boolean>`not ${blockedBetween(ownerId, sql.ref('applications.student_id'))}`);
+        .where(sql<boolean>`not ${onHold}`);
       return [applicants.as('applicants'), applicants.where('status', '=', 'applied').as('new_applicants')];
     });
 
@@ -48,17 +49,25 @@ const toOwnAdvert = (row: OwnRow): OwnAdvert => ({
   newApplicantCount: row.new_applicants ?? 0,
 });
 
+type ListQuery = { state?: AdvertState[]; sort?: 'state'; cursor?: [number, Date, string]; limit: number };
+
 export async function listOwnAdverts(
   context: Context,
   ownerId: string,
-  { state, cursor, limit }: TimePage & { state?: AdvertState[] },
+  { state, sort, cursor, limit }: ListQuery,
 ): Promise<OwnAdvertPage> {
+  const { rank, after } = grouping('state', sort && ADVERT_STATES);
   let query = ownAdverts(context, ownerId)
+    .select(rank.as('rank'))
+    .orderBy(rank)
     .orderBy('adverts.created_at', 'desc')
     .orderBy('adverts.id', 'desc');
   if (state?.length) query = query.where('state', 'in', state);
-  if (cursor)
-    query = query.where(sql<boolean>`(adverts.created_at, adverts.id) < (${cursor[0]}, ${cursor[1]})`);
+  if (cursor) {
+    query = query.where(
+      after(cursor[0], sql`(adverts.created_at, adverts.id) < (${cursor[1]}, ${cursor[2]})`),
+    );
+  }
   const rows = await query.limit(limit + 1).execute();
   const tallies = await withBusiness(context)
     .select(['state', sql<number>`count(*)`.as('count')])
@@ -67,7 +76,7 @@ export async function listOwnAdverts(
     .execute();
   const counts = { draft: 0, live: 0, closed: 0 };
   for (const tally of tallies) counts[tally.state] = tally.count;
-  return { ...toPage(rows, limit, (row) => [row.created_at, row.id], toOwnAdvert), counts };
+  return { ...toPage(rows, limit, (row) => [row.rank, row.created_at, row.id], toOwnAdvert), counts };
 }
 
 /** A `JobDetail`. Its owner gets it in any state, and with the fields of an `OwnAdvert` too. */

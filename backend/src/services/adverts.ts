@@ -62,10 +62,26 @@ function toColumns(form: AdvertForm) {
   };
 }
 
-export const createAdvert = (context: Context, ownerId: string, form: AdvertForm) =>
+/** A repeated `clientId` edits the advert that it made, since the form may have changed between the tries. */
+export const createAdvert = (
+  context: Context,
+  ownerId: string,
+  { clientId = null, ...form }: AdvertForm & { clientId?: string | null },
+) =>
   inTransaction(context, async (tx) => {
     const business = await lockBusiness(tx, ownerId);
     if (!business) throw new Problem('not_verified');
+    const earlier = await tx.db
+      .selectFrom('adverts')
+      .select(['id', 'state'])
+      .where('business_id', '=', business.id)
+      .where('client_id', '=', clientId)
+      .executeTakeFirst();
+    if (earlier) {
+      // A retry may publish a draft, but never unpublishes or reopens.
+      const state = earlier.state === 'draft' ? form.state : earlier.state;
+      return editAdvert(tx, ownerId, earlier.id, { ...form, state });
+    }
     const { count } = await tx.db
       .selectFrom('adverts')
       .select(sql<number>`count(*)`.as('count'))
@@ -79,6 +95,7 @@ export const createAdvert = (context: Context, ownerId: string, form: AdvertForm
         ...(form.state === 'live' && publishedNow(business)),
         ...toColumns(form),
         business_id: business.id,
+        client_id: clientId,
       })
       .returning('id')
       .executeTakeFirstOrThrow();

@@ -11,12 +11,14 @@ import type { Context } from '../context';
 import type { HiringTables } from '../db/tables/hiring';
 import { inTransaction, type Tx } from '../db/transaction';
 import { readApplication } from './applicationViews';
-import { partiesBlocked } from './hiringSql';
+import { onHold } from './hiringSql';
 import { storeNotification } from './notifications';
 import { announceThreadOf, isComing, lockBusiness } from './standing';
 import { changeThreads, type Member, partyColumn } from './threads';
 
 type Row = Selectable<HiringTables['applications']>;
+
+const heldUp = () => new Problem('illegal_move', undefined, { variant: 'on_hold' });
 
 async function lockApplication(tx: Tx, { userId, role }: Member, id: string) {
   const own = tx.db
@@ -27,7 +29,7 @@ async function lockApplication(tx: Tx, { userId, role }: Member, id: string) {
   const missing = () => new Problem('not_found');
   const business = await lockBusiness(tx, (await own.executeTakeFirstOrThrow(missing)).business_id);
   if (role === 'business' && business.restricted) throw new Problem('not_verified');
-  return own.select(partiesBlocked.as('blocked')).forNoKeyUpdate().executeTakeFirstOrThrow(missing);
+  return own.select(onHold.as('onHold')).forNoKeyUpdate().executeTakeFirstOrThrow(missing);
 }
 
 /** Makes a move that is already known to be legal, with the business locked. */
@@ -73,8 +75,8 @@ export const moveApplication = (
     const whoseMove = status === 'withdrawn' ? 'student' : 'business';
     if (status !== 'applied' && mover.role !== whoseMove) throw new Problem('forbidden');
     if (status !== application.status) {
-      const isLegal = legalMoves(application.status, mover.role).includes(status);
-      if (!isLegal || (application.blocked && status !== 'withdrawn')) throw new Problem('illegal_move');
+      if (!legalMoves(application.status, mover.role).includes(status)) throw new Problem('illegal_move');
+      if (application.onHold && status !== 'withdrawn') throw heldUp();
       const booked = needsAppointment(status)
         ? { kind: status, ...checkAt('appointment', objectOf(appointmentRules), appointment) }
         : undefined;
@@ -87,7 +89,8 @@ export const reschedule = (context: Context, owner: Member, id: string, slot: Om
   inTransaction(context, async (tx) => {
     const application = await lockApplication(tx, owner, id);
     const { status } = application;
-    if (!needsAppointment(status) || application.blocked) throw new Problem('illegal_move');
+    if (!needsAppointment(status)) throw new Problem('illegal_move');
+    if (application.onHold) throw heldUp();
     const appointment = { kind: status, ...slot };
     if (!isDeepStrictEqual(appointment, application.appointment)) {
       await tx.db

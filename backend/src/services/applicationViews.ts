@@ -4,18 +4,24 @@ import type { Applicant, Application, ApplicationPage } from '../../../domain/ap
 import type { JobType } from '../../../domain/jobTypes';
 import { centsToEuros } from '../../../domain/pay';
 import { Problem } from '../../../domain/problem';
-import { hasFallenThrough, type Status } from '../../../domain/statuses';
+import { hasFallenThrough, type Status, STATUS_GROUPS } from '../../../domain/statuses';
 import type { Context } from '../context';
+import { grouping } from '../db/grouping';
 import { toPage } from '../db/paging';
-import { partiesBlocked } from './hiringSql';
+import { onHold } from './hiringSql';
 import { type Member, partyColumn } from './threads';
 
 const applicationsOf = ({ db }: Context, { userId, role }: Member) =>
   db.selectFrom('applications').where(partyColumn[role], '=', userId);
 
-const withDetails = ({ db }: Context, chosen: ReturnType<typeof applicationsOf>) =>
+const withDetails = ({ db }: Context, chosen: ReturnType<typeof applicationsOf>, rank = sql<number>`0`) =>
   db
-    .selectFrom(chosen.selectAll().select(partiesBlocked.as('blocked')).as('a'))
+    .selectFrom(
+      chosen
+        .selectAll()
+        .select([onHold.as('on_hold'), rank.as('rank')])
+        .as('a'),
+    )
     .innerJoin('adverts', 'adverts.id', 'a.advert_id')
     .innerJoin('businesses', 'businesses.id', 'a.business_id')
     .leftJoin('student_profiles as s', 's.user_id', 'a.student_id')
@@ -26,6 +32,7 @@ const withDetails = ({ db }: Context, chosen: ReturnType<typeof applicationsOf>)
     .select(['s.name', 's.university', 's.course', 's.neighbourhood as home', 's.availability', 's.cv_key'])
     // Only drafts lack these, and drafts have no applications.
     .$narrowType<{ title: string; type: JobType; neighbourhood: string; pay_cents: number }>()
+    .orderBy('a.rank')
     .orderBy('a.position', 'desc')
     .execute();
 
@@ -34,7 +41,7 @@ type Row = Awaited<ReturnType<typeof withDetails>>[number];
 function toApplicant(row: Row): Applicant | null {
   const { name, university } = row;
   if (name === null || university === null) return null;
-  return hasFallenThrough(row.status) || row.blocked
+  return hasFallenThrough(row.status) || row.on_hold
     ? { name, university, course: null, neighbourhood: null, availability: null, cvKey: null }
     : {
         name,
@@ -57,6 +64,7 @@ const toApplication = (row: Row, { role }: Member): Application => ({
   appointment: row.appointment,
   overlapPct: row.overlap_pct,
   threadId: row.thread_id,
+  onHold: row.on_hold,
   advert: {
     id: row.advert_id,
     title: row.title,
@@ -87,28 +95,42 @@ export async function readApplication(context: Context, viewer: Member, id: stri
   return toApplication(row, viewer);
 }
 
-type ListQuery = { advertId?: string; status?: Status[]; cursor?: [number]; limit: number };
+type ListQuery = {
+  advertId?: string;
+  status?: Status[];
+  sort?: 'status';
+  cursor?: [number, number];
+  limit: number;
+};
 
 export async function listApplications(
   context: Context,
   viewer: Member,
-  { advertId, status, cursor, limit }: ListQuery,
+  { advertId, status, sort, cursor, limit }: ListQuery,
 ): Promise<ApplicationPage> {
   await refuseIfRestricted(context, viewer);
-  let listed = applicationsOf(context, viewer).where(sql<boolean>`not ${partiesBlocked}`);
+  let listed = applicationsOf(context, viewer).where(sql<boolean>`not ${onHold}`);
   if (advertId) listed = listed.where('advert_id', '=', advertId);
   const counts = await listed
     .select((eb) => ['status', eb.fn.countAll<number>().as('count')])
     .groupBy('status')
     .execute();
   if (status?.length) listed = listed.where('status', 'in', status);
-  if (cursor) listed = listed.where('position', '<', cursor[0]);
-  const rows = await withDetails(context, listed.orderBy('position', 'desc').limit(limit + 1));
+  const { rank, after } = grouping('status', sort && STATUS_GROUPS);
+  if (cursor) listed = listed.where(after(cursor[0], sql`position < ${cursor[1]}`));
+  const rows = await withDetails(
+    context,
+    listed
+      .orderBy(rank)
+      .orderBy('position', 'desc')
+      .limit(limit + 1),
+    rank,
+  );
   return {
     ...toPage(
       rows,
       limit,
-      (row) => [row.position],
+      (row) => [row.rank, row.position],
       (row) => toApplication(row, viewer),
     ),
     counts: Object.fromEntries(counts.map((row) => [row.status, row.count])),

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
-import { partiesBlocked } from './hiringSql';
+import { onHold } from './hiringSql';
 
 export async function businessMayReadCv({ db }: Context, businessUserId: string, studentId: string) {
   const application = await db
@@ -12,7 +12,7 @@ export async function businessMayReadCv({ db }: Context, businessUserId: string,
     .where('student_id', '=', studentId)
     .where('status', 'not in', ['rejected', 'withdrawn'])
     .where('restricted', '=', false)
-    .where(sql<boolean>`not ${partiesBlocked}`)
+    .where(sql<boolean>`not ${onHold}`)
     .limit(1)
     .executeTakeFirst();
   return application !== undefined;

@@ -7,8 +7,12 @@ export const blockedBetween = (one: UserId, other: UserId) =>
   sql<boolean>`exists (select from blocks where (blocker_id = ${one} and blocked_id = ${other})
     or (blocker_id = ${other} and blocked_id = ${one}))`;
 
-/** For a query on `applications`. */
-export const partiesBlocked = blockedBetween(sql.ref('student_id'), sql.ref('owner_id'));
+/** For a query on `applications` or `threads`. */
+export const studentSuspended = sql<boolean>`exists (select from users
+  where users.id = student_id and suspended_at is not null)`;
+
+/** For a query on `applications`: out of both sides' lists, and the business can neither move it nor read the CV. */
+export const onHold = sql<boolean>`(${blockedBetween(sql.ref('student_id'), sql.ref('owner_id'))} or ${studentSuspended})`;
 
 export const blockedUserIds = (userId: UserId) =>
   sql<string[]>`array(select blocked_id::text from blocks where blocker_id = ${userId}

@@ -4,7 +4,7 @@ import type { Badges, UserNotification } from '../../../domain/api/notifications
 import type { Context } from '../context';
 import { type TimePage, toPage } from '../db/paging';
 import type { Tx } from '../db/transaction';
-import { partiesBlocked } from './hiringSql';
+import { onHold } from './hiringSql';
 
 type Cause = Pick<UserNotification, 'kind' | 'applicationId' | 'status' | 'verification' | 'cancelled'>;
 
@@ -96,7 +96,7 @@ export async function countBadges({ db }: Context, userId: string) {
     (select coalesce(sum(case when student_id = ${userId} then student_unread else owner_unread end), 0)
       from threads where (student_id = ${userId} or owner_id = ${userId}) and not blocked) as messages,
     (select count(*) from notifications join applications on applications.id = application_id
-      where user_id = ${userId} and read_at is null and kind <> 'message' and not ${partiesBlocked}) as applications
+      where user_id = ${userId} and read_at is null and kind <> 'message' and not ${onHold}) as applications
   `.execute(db);
   return rows[0];
 }

@@ -1,6 +1,9 @@
+import { sql } from 'kysely';
+
 import type { Appointment } from '../../../domain/api/applications';
 import type { Parties } from '../db/tables/hiring';
 import type { Tx } from '../db/transaction';
+import { studentSuspended } from './hiringSql';
 import { storeNotification } from './notifications';
 import { announceThreads, changeThreads } from './threads';
 
@@ -12,6 +15,19 @@ export const lockBusiness = ({ db }: Tx, businessId: string) =>
     .where('id', '=', businessId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
+
+export const lockBusinessesAppliedTo = ({ db }: Tx, studentId: string) =>
+  db
+    .selectFrom('businesses')
+    .select('id')
+    .where(
+      'id',
+      'in',
+      db.selectFrom('applications').select('business_id').where('student_id', '=', studentId),
+    )
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 
 export const isComing = (appointment: Appointment | null) =>
   appointment !== null && Date.parse(appointment.at) > Date.now();
@@ -56,22 +72,9 @@ export async function cancelAppointments(
   }
 }
 
-/** For a business that is rejected or suspended. */
-export async function freezeHiring(tx: Tx, businessId: string) {
-  const owner = { owner_id: (await lockBusiness(tx, businessId)).owner_user_id };
-  await cancelAppointments(tx, owner, ['student_id']);
-  await changeThreads(tx, owner, { owner_frozen: true });
-}
+const ownerIsSilenced = sql<boolean>`${studentSuspended}
+  or exists (select from businesses where owner_user_id = owner_id and restricted)`;
 
-/** For a business that is approved. */
-export async function thawHiring(tx: Tx, businessId: string) {
-  await changeThreads(
-    tx,
-    { owner_id: (await lockBusiness(tx, businessId)).owner_user_id },
-    { owner_frozen: false },
-  );
-}
-
-/** A suspended student can't come, so nobody is left waiting for her. */
-export const cancelStudentAppointments = (tx: Tx, studentId: string) =>
-  cancelAppointments(tx, { student_id: studentId }, ['owner_id']);
+/** After a business's restriction or a student's suspension has begun or ended, with the businesses locked. */
+export const reconsiderThreads = (tx: Tx, party: Partial<Record<keyof Parties, string>>) =>
+  changeThreads(tx, party, { owner_frozen: ownerIsSilenced });

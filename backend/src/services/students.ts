@@ -37,6 +37,10 @@ const lockStudent = ({ db }: Tx, userId: string) =>
     .forNoKeyUpdate()
     .executeTakeFirst();
 
+/** The grid has its own editor, and nothing in it answers a rejection. */
+const isGridAlone = ({ availability, ...rest }: Partial<StudentForm>) =>
+  availability !== undefined && Object.values<unknown>(rest).every((value) => value === undefined);
+
 export const saveStudent = (context: Context, userId: string, edit: Partial<StudentForm>) =>
   inTransaction(context, async (tx) => {
     await lockAccount(tx, userId);
@@ -52,7 +56,8 @@ export const saveStudent = (context: Context, userId: string, edit: Partial<Stud
       replaced.push(stored?.[`${kind}Key`]);
     }
 
-    const needsCheck = stored?.verification === 'rejected' || REVIEWED_STUDENT_FIELDS.some(changed);
+    const resubmits = stored?.verification === 'rejected' && !isGridAlone(edit);
+    const needsCheck = resubmits || REVIEWED_STUDENT_FIELDS.some(changed);
     const missing = (['studyProofKey', 'idDocKey'] as const).find((field) => !next[field]);
     if (needsCheck && missing) throw new Problem('documents_needed', missing);
 

@@ -1,4 +1,4 @@
-import { type Selectable, sql } from 'kysely';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
 
 import type { Thread } from '../../../domain/api/chat';
 import { Problem } from '../../../domain/problem';
@@ -69,7 +69,7 @@ export function announceThreads(tx: Tx, threads: Membership[]) {
   });
 }
 
-type ThreadChange = Partial<Omit<Membership, 'id'>>;
+type ThreadChange = Partial<Omit<Membership, 'id' | 'owner_frozen'> & { owner_frozen: RawBuilder<boolean> }>;
 
 /** Waits for any send under way, and locks in the order that sends do. */
 export async function changeThreads(

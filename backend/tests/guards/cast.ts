@@ -1,5 +1,6 @@
 import { newBusiness, newStudent, newUser, ok, PASSWORD, signInReviewer } from '../support';
-import { LIVE_ADVERT, nextWeek, sendTexts, shortlistedScene } from '../support/scene';
+import { liveAdvert } from '../support/adverts';
+import { sendTexts, shortlistedScene, slotInDays } from '../support/hiring';
 
 /** The owners come last, so that everyone else meets what they own unchanged. */
 export const CALLERS = [
@@ -18,7 +19,10 @@ export async function assembleCast(server) {
   const { student, business, application, threadId } = scene;
   const reviewer = await signInReviewer(server);
   await ok(
-    business.post(`/applications/${application.id}/status`, { status: 'interview', appointment: nextWeek() }),
+    business.post(`/applications/${application.id}/status`, {
+      status: 'interview',
+      appointment: slotInDays(),
+    }),
   );
   await sendTexts(student, threadId, ['Hello']);
   return {
@@ -31,7 +35,7 @@ export async function assembleCast(server) {
     waitingStudent: await newStudent(server, { verified: false }),
     waitingBusiness: await newBusiness(server, { verified: false }),
     draft: await ok(business.post('/adverts', { title: 'Draft' })),
-    openAdvert: await ok(business.post('/adverts', { ...LIVE_ADVERT, questions: ['When can you start?'] })),
+    openAdvert: await ok(business.post('/adverts', liveAdvert({ questions: ['When can you start?'] }))),
     report: await ok(student.post('/reports', { targetUserId: business.id, reason: 'spam' })),
     colleague: await ok(
       reviewer.post('/review/reviewers', { email: 'colleague@example.com', password: PASSWORD }),

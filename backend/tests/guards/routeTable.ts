@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { businessForm, PASSWORD, samplePdf } from '../support';
-import { LIVE_ADVERT, nextWeek } from '../support/scene';
+import { liveAdvert } from '../support/adverts';
+import { slotInDays } from '../support/hiring';
 
 // Each list has the status for: nobody, a user with no role, another student, another business,
 // a reviewer, the student, the business.
@@ -93,8 +94,8 @@ export const ROUTES = [
   ['GET /adverts/:id', signedIn(200), ({ advert }) => ({ id: advert.id })],
   ['GET /adverts/:id', [401, 404, 404, 404, 404, 404, 200], ({ draft }) => ({ id: draft.id })],
   ['GET /me/adverts', businesses(200), () => ({ query: { ...page, state: 'live' } })],
-  ['POST /adverts', businesses(201), () => ({ body: { ...LIVE_ADVERT, questions: ['Why?'] } })],
-  ['PATCH /adverts/:id', theBusiness(200), ({ advert }) => ({ id: advert.id, body: LIVE_ADVERT })],
+  ['POST /adverts', businesses(201), () => ({ body: liveAdvert({ questions: ['Why?'] }) })],
+  ['PATCH /adverts/:id', theBusiness(200), ({ advert }) => ({ id: advert.id, body: liveAdvert() })],
   ['DELETE /adverts/:id', theBusiness(204), ({ draft }) => ({ id: draft.id })],
 
   [
@@ -107,12 +108,12 @@ export const ROUTES = [
   [
     'PUT /applications/:id/appointment',
     theBusiness(200),
-    ({ application }) => ({ id: application.id, body: nextWeek() }),
+    ({ application }) => ({ id: application.id, body: slotInDays() }),
   ],
   [
     'POST /applications/:id/status',
     [401, 403, 404, 404, 403, 403, 200],
-    ({ application }) => ({ id: application.id, body: { status: 'trial', appointment: nextWeek() } }),
+    ({ application }) => ({ id: application.id, body: { status: 'trial', appointment: slotInDays() } }),
   ],
 
   ['GET /threads', members(200), () => ({ query: { ...page, hidden: false, closed: false } })],

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
 import { newBusiness, newStudent, ok, refused, signInReviewer, startTestServer } from '../support';
-import { LIVE_ADVERT, nextWeek, sendTexts, shortlistedScene } from '../support/scene';
+import { liveAdvert } from '../support/adverts';
+import { sendTexts, shortlistedScene, slotInDays } from '../support/hiring';
 
 let server, reviewer;
 before(async () => {
@@ -81,7 +82,7 @@ test('a rejected business loses its adverts, applicants, chats and appointments 
   const { student, business, advert, application, threadId } = await shortlistedScene(server);
   const path = `/review/businesses/${business.businessId}`;
   const applicationPath = `/applications/${application.id}`;
-  await ok(business.post(`${applicationPath}/status`, { status: 'interview', appointment: nextWeek() }));
+  await ok(business.post(`${applicationPath}/status`, { status: 'interview', appointment: slotInDays() }));
 
   await ok(reviewer.post(path, rejection(2)));
   assert.equal((await ok(student.get(`/adverts/${advert.id}`))).state, 'closed');
@@ -95,7 +96,7 @@ test('a rejected business loses its adverts, applicants, chats and appointments 
     await refused(business.get(applicationPath), 403, 'not_verified');
     await refused(business.post(`${applicationPath}/status`, { status: 'hired' }), 403, 'not_verified');
     await refused(business.get(`/files/${student.cvKey}`), 404, 'not_found');
-    await refused(business.post('/adverts', LIVE_ADVERT), 403, 'not_verified');
+    await refused(business.post('/adverts', liveAdvert()), 403, 'not_verified');
     assert.equal((await sendTexts(business, threadId, ['Hello']))[0].ok, false);
   }
   await assertLockedOut();

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { after, before, test } from 'node:test';
 
 import { newBusiness, ok, refused, signIn, signInReviewer, startTestServer } from '../support';
-import { LIVE_ADVERT, nextWeek, sendTexts, shortlistedScene, withSocket } from '../support/scene';
+import { liveAdvert } from '../support/adverts';
+import { connectDevice, sendTexts, shortlistedScene, slotInDays } from '../support/hiring';
 
 let server, reviewer;
 before(async () => {
@@ -25,10 +26,7 @@ test('a report keeps the advert as it was, and one taken down can’t be reopene
   assert.deepEqual([filed.status, filed.body.state, filed.body.note], [201, 'open', 'Asks for a deposit']);
   await ok(business.patch(`/adverts/${advert.id}`, { description: 'Nothing to see' }));
   const { evidence } = await caseOf(filed.body);
-  assert.deepEqual(
-    [evidence.advert.description, evidence.advert.payPerHour],
-    [LIVE_ADVERT.description, 11.5],
-  );
+  assert.deepEqual([evidence.advert.description, evidence.advert.payPerHour], [liveAdvert().description, 10]);
 
   assert.equal((await ok(resolve(filed.body, 'actioned', 'take_down'))).action, 'take_down');
   assert.ok(!(await ok(student.get('/adverts'))).items.some(({ id }) => id === advert.id));
@@ -72,14 +70,13 @@ test('a report can’t copy other people’s chats or drafts, or pin an advert o
   assert.equal((await caseOf(aboutApplicant)).state, 'open');
 });
 
-test('a suspension signs out everywhere, closes sockets and adverts, and can be lifted', async () => {
+test('a suspension signs out everywhere, closes sockets and adverts, and can be lifted', async (t) => {
   const { student, business, advert, application } = await shortlistedScene(server);
   const path = `/applications/${application.id}`;
-  await ok(business.post(`${path}/status`, { status: 'trial', appointment: nextWeek() }));
+  await ok(business.post(`${path}/status`, { status: 'trial', appointment: slotInDays() }));
   const filed = await ok(report(student, business));
-  await withSocket(business, (socket) =>
-    Promise.all([once(socket, 'disconnect'), ok(resolve(filed, 'actioned', 'suspend'))]),
-  );
+  const { socket } = await connectDevice(t, business);
+  await Promise.all([once(socket, 'disconnect'), ok(resolve(filed, 'actioned', 'suspend'))]);
   const { email, password, refreshToken } = business;
   await refused(business.get('/me'), 401, 'unauthenticated');
   await refused(server.anonymous.post('/auth/refresh', { refreshToken }), 401, 'unauthenticated');
@@ -101,11 +98,52 @@ test('lifting a suspension does not undo a rejection', async () => {
   await refused((await signIn(server, business)).get(`/applications/${application.id}`), 403, 'not_verified');
 });
 
-test('suspending a student cancels her coming appointments', async () => {
+test('a suspended student’s application is on hold, and its chat read-only, until she is let back', async () => {
+  const { student, business, advert, application, threadId } = await shortlistedScene(server);
+  const path = `/applications/${application.id}`;
+  const suspend = (user, suspended) => ok(reviewer.post(`/review/users/${user.id}`, { suspended }));
+  await ok(business.post(`${path}/status`, { status: 'interview', appointment: slotInDays() }));
+  await suspend(student, true);
+
+  const held = await ok(business.get(path));
+  assert.deepEqual([held.onHold, held.appointment, held.student.cvKey], [true, null, null]);
+  assert.deepEqual((await ok(business.get('/applications'))).items, []);
+  assert.equal((await ok(business.get(`/adverts/${advert.id}`))).applicantCount, 0);
+  assert.equal((await ok(business.get('/me/badges'))).applications, 0);
+  await refused(business.post(`${path}/status`, { status: 'hired' }), 409, 'illegal_move');
+  await refused(business.put(`${path}/appointment`, slotInDays()), 409, 'illegal_move');
+  await refused(business.get(`/files/${student.cvKey}`), 404, 'not_found');
+
+  // Restoring one side must not open a chat that the other side's standing keeps shut.
+  const decide = (verification, revision) =>
+    ok(
+      reviewer.post(`/review/businesses/${business.businessId}`, {
+        verification,
+        revision,
+        rejectReason: 'No',
+      }),
+    );
+  const maySend = async () => (await sendTexts(business, threadId, ['Hello']))[0].ok;
+  assert.equal(await maySend(), false);
+  await decide('rejected', 2);
+  await decide('verified', 3);
+  assert.equal(await maySend(), false);
+  await decide('rejected', 4);
+  await suspend(student, false);
+  assert.equal(await maySend(), false);
+  await decide('verified', 5);
+  assert.equal(await maySend(), true);
+  await ok(business.get(`/files/${student.cvKey}`));
+  await ok(business.post(`${path}/status`, { status: 'hired' }));
+});
+
+test('a booking that races with the student’s suspension leaves no appointment', async () => {
   const { student, business, application } = await shortlistedScene(server);
   const path = `/applications/${application.id}`;
-  await ok(business.post(`${path}/status`, { status: 'interview', appointment: nextWeek() }));
-  await ok(reviewer.post(`/review/users/${student.id}`, { suspended: true }));
+  await Promise.all([
+    business.post(`${path}/status`, { status: 'trial', appointment: slotInDays() }),
+    ok(reviewer.post(`/review/users/${student.id}`, { suspended: true })),
+  ]);
   assert.equal((await ok(business.get(path))).appointment, null);
 });
 

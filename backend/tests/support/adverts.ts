@@ -13,5 +13,6 @@ export const advertBody = (fields = {}) => ({
   ...fields,
 });
 
-export const publish = (business, fields = {}) =>
-  ok(business.post('/adverts', advertBody({ state: 'live', ...fields })));
+export const liveAdvert = (fields = {}) => advertBody({ state: 'live', ...fields });
+
+export const publish = (business, fields = {}) => ok(business.post('/adverts', liveAdvert(fields)));

@@ -34,6 +34,13 @@ export async function applicationAt({ student, business }, status, advertFields 
     : ok(moveTo(status === 'withdrawn' ? student : business, application, status));
 }
 
+/** A verified business that has shortlisted a verified student for its live advert. */
+export async function shortlistedScene(server) {
+  const pair = await newPair(server);
+  const application = await applicationAt(pair, 'shortlisted');
+  return { ...pair, advert: application.advert, application, threadId: application.threadId };
+}
+
 export async function eventually(condition, what = String(condition)) {
   for (const giveUpAt = Date.now() + 45_000; Date.now() < giveUpAt; await sleep(10)) {
     const result = await condition();
@@ -66,6 +73,15 @@ export async function connectDevice(t, user, { url = user.url, ...options } = {}
     /** Resolves once everything that its server has emitted so far has arrived. */
     caughtUp: () => ask('no such event'),
   };
+}
+
+/** Sends each text in turn from a device of its own, and returns the acknowledgements. */
+export async function sendTexts(user, threadId, texts) {
+  const { socket, send } = await connectDevice({ after() {} }, user);
+  const acks = [];
+  for (const text of texts) acks.push(await send(threadId, text));
+  socket.close();
+  return acks;
 }
 
 export async function wholeHistory(user, threadId, after = 0) {

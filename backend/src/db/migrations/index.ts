@@ -3,6 +3,8 @@ import { adverts } from './002-adverts';
 import { hiring } from './003-hiring';
 import { reports } from './004-reports';
 import { wrongGuesses } from './005-wrong-guesses';
+import { advertRetries } from './006-advert-retries';
+import { suspendedStudents } from './007-suspended-students';
 
 /** SQL scripts, run once each in the order of their names. */
 export const migrations = {
@@ -11,4 +13,6 @@ export const migrations = {
   '003-hiring': hiring,
   '004-reports': reports,
   '005-wrong-guesses': wrongGuesses,
+  '006-advert-retries': advertRetries,
+  '007-suspended-students': suspendedStudents,
 };

@@ -10,6 +10,8 @@ export type AdvertTables = {
   adverts: {
     id: Generated<string>;
     business_id: string;
+    /** Names the request that made it, so that a retry finds it. */
+    client_id: string | null;
     title: string | null;
     type: JobType | null;
     description: string | null;

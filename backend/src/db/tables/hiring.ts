@@ -36,7 +36,7 @@ export type HiringTables = {
     /** Its application was rejected or withdrawn. */
     closed: Generated<boolean>;
     blocked: Generated<boolean>;
-    /** Follows `businesses.restricted`. */
+    /** The business is restricted, or the student suspended. */
     owner_frozen: Generated<boolean>;
     last_seq: Generated<number>;
     last_message_at: Generated<Date>;

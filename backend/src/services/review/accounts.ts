@@ -10,11 +10,10 @@ import { type TimePage, toPage } from '../../db/paging';
 import { inTransaction } from '../../db/transaction';
 import { recordAudit } from '../audit';
 import { signOutEverywhere } from '../sessions';
-import { cancelStudentAppointments } from '../standing';
 import { businessCases, studentCases, toCase } from './cases';
 import { lockSubject } from './decisions';
 import { oldestFirst } from './oldestFirst';
-import { restoreBusiness, restrictBusiness } from './restriction';
+import { followStudentSuspension, restoreBusiness, restrictBusiness } from './restriction';
 
 const MANY_MATCHES = 1000;
 
@@ -79,12 +78,9 @@ export const changeSuspension = (context: Context, reviewerId: string, userId: s
     if (suspended !== (subject.suspended_at !== null)) {
       const suspended_at = suspended ? new Date() : null;
       await tx.db.updateTable('users').set({ suspended_at }).where('id', '=', userId).execute();
-      if (suspended) {
-        await signOutEverywhere(tx, userId);
-        await (subject.role === 'student' ? cancelStudentAppointments : restrictBusiness)(tx, userId);
-      } else {
-        await restoreBusiness(tx, userId);
-      }
+      if (suspended) await signOutEverywhere(tx, userId);
+      if (subject.role === 'student') await followStudentSuspension(tx, userId, suspended);
+      else await (suspended ? restrictBusiness : restoreBusiness)(tx, userId);
       const action = suspended ? 'user_suspended' : 'suspension_lifted';
       await recordAudit(tx, { actorId: reviewerId, action, subjectUserId: userId });
     }
