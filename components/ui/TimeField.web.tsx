@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Problem } from '@/domain/problem';
 import { readTypedClock } from '@/domain/typedClock';
 import { useT } from '@/lib/i18n';
 
@@ -30,7 +31,7 @@ export function TimeField({ label, value, onChange, error }: WallFieldProps) {
       inputMode="decimal"
       autoComplete="off"
       value={typed?.text ?? value}
-      error={typed?.refused ? t('desk.badTime') : error}
+      error={typed?.refused ? t.problem(new Problem('bad_time')) : error}
       onChangeText={(text) =>
         text === '' || readTypedClock(text) === text ? accept(text) : setUnfinished({ text, over: value })
       }

@@ -2,7 +2,6 @@ import type { desk as english } from '../en/desk';
 
 export const desk: typeof english = {
   choose: 'Tria',
-  badTime: 'Escriu una hora com ara 09:30.',
   offline: 'No tens connexió. Ho podràs fer quan torni.',
   adverts: {
     title: 'Anuncis',

@@ -1,6 +1,5 @@
 export const desk = {
   choose: 'Choose',
-  badTime: 'Enter a time like 09:30.',
   offline: 'You are offline. You can do this once you are back online.',
   adverts: {
     title: 'Adverts',

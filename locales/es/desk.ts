@@ -2,7 +2,6 @@ import type { desk as english } from '../en/desk';
 
 export const desk: typeof english = {
   choose: 'Elegir',
-  badTime: 'Escribe una hora como 09:30.',
   offline: 'No tienes conexión. Podrás hacerlo cuando vuelva.',
   adverts: {
     title: 'Anuncios',
