@@ -13,6 +13,8 @@ export type MessageRow = {
   time: string;
   /** Null for the other party's messages. */
   delivery: Delivery | null;
+  /** One of the two: the server has numbered it, or it is still in the outbox. */
+  seq?: number;
   outgoing?: Outgoing;
 };
 
@@ -88,7 +90,7 @@ export function transcriptRows({ held, outbox, sending, userId, peerReadSeq, unr
       rows.push({ kind: 'unread', key: 'unread' });
     }
     const delivery = own ? (seq <= peerReadSeq ? 'read' : 'sent') : null;
-    rows.push({ kind: 'message', key: own && clientId ? `own:${clientId}` : id, text, time, delivery });
+    rows.push({ kind: 'message', key: own && clientId ? `own:${clientId}` : id, text, time, delivery, seq });
   }
 
   for (const outgoing of unacknowledged(outbox, held.items, userId)) {

@@ -10,11 +10,7 @@ import type { Thread } from '@/domain/api/chat';
 import { useFormat } from '@/hooks/useFormat';
 import { useT } from '@/lib/i18n';
 
-export function ApplicationStrip({
-  thread: { applicationId, advertTitle, status, appointment },
-}: {
-  thread: Thread;
-}) {
+export function ApplicationStrip({ thread: { applicationId, status, appointment } }: { thread: Thread }) {
   const t = useT();
   const format = useFormat();
   const [openedAt] = useState(Date.now);
@@ -24,14 +20,13 @@ export function ApplicationStrip({
     <Pressable
       role="button"
       testID="application-strip"
-      accessibilityHint={t('chat.openApplication')}
       onPress={() => router.navigate(`/hiring/${applicationId}`)}
       style={({ pressed }) => [styles.strip, { backgroundColor: pressed ? look.tile : look.card }]}
     >
       <Icon name={look.icon} color={look.text} />
       <View style={styles.words}>
         <Txt kind="label" color={look.text} numberOfLines={1}>
-          {t(`common.status.${status}`)} · {advertTitle}
+          {t(`common.status.${status}`)} · {t('chat.openApplication')}
         </Txt>
         {coming && (
           <Txt kind="caption" color={colors.secondary} numberOfLines={2}>

@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Toast from 'react-native-toast-message';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { Txt } from '@/components/ui/Txt';
 import { colors, corner, space } from '@/constants/theme';
 import type { MessageRow, Outgoing } from '@/domain/transcript';
 import { useT } from '@/lib/i18n';
+import { showDone } from '@/lib/toast';
 
 import { LinkedText } from './LinkedText';
 
@@ -30,7 +30,7 @@ export function Bubble({ row: { text, time, delivery, outgoing }, online, onRetr
   const own = delivery !== null;
 
   async function copy() {
-    if (await setStringAsync(text)) Toast.show({ type: 'success', text1: t('chat.copied') });
+    if (await setStringAsync(text)) showDone(t('chat.copied'));
   }
 
   return (
@@ -55,17 +55,19 @@ export function Bubble({ row: { text, time, delivery, outgoing }, online, onRetr
       </Pressable>
       {delivery === 'failed' && outgoing && (
         <View style={styles.failure}>
-          <Txt kind="label" color={colors.error}>
+          <Txt kind="label" color={colors.error} style={styles.unsent}>
             {t('chat.failed')}
           </Txt>
-          <Button label={t('chat.discard')} kind="bare" size="small" onPress={() => onDiscard(outgoing)} />
-          <Button
-            label={t('chat.sendAgain')}
-            kind="bare"
-            size="small"
-            disabled={!online}
-            onPress={() => onRetry(outgoing)}
-          />
+          <View style={styles.choices}>
+            <Button label={t('chat.discard')} kind="bare" size="small" onPress={() => onDiscard(outgoing)} />
+            <Button
+              label={t('chat.sendAgain')}
+              kind="bare"
+              size="small"
+              disabled={!online}
+              onPress={() => onRetry(outgoing)}
+            />
+          </View>
         </View>
       )}
     </View>
@@ -86,12 +88,15 @@ const styles = StyleSheet.create({
   theirs: { backgroundColor: colors.chat.theirs, borderBottomLeftRadius: 3 },
   foot: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: space.xs },
   time: { fontSize: 11 },
+  unsent: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', flexShrink: 1 },
   failure: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    maxWidth: '100%',
     alignItems: 'center',
     marginTop: 2,
-    paddingLeft: space.md,
     borderRadius: corner.control,
     backgroundColor: colors.card,
   },

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '@/components/ui/Notice';
@@ -21,9 +21,12 @@ export function Conversation({ threadId }: { threadId: string }) {
   const threadQuery = useThread(threadId);
   const messages = useMessages(threadId);
   const { bottom } = useSafeAreaInsets();
+  // The chat reaches the foot of the screen, so it needs no measuring, which Android gets wrong by the status bar.
+  const keyboard = useReanimatedKeyboardAnimation().height;
+  const clearance = useAnimatedStyle(() => ({ height: Math.max(-keyboard.get(), bottom) }));
   const keyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
-  const [offsetTop, setOffsetTop] = useState(0);
   const thread = threadQuery.data;
+  const settled = threadQuery.isFetchedAfterMount && messages.isFetchedAfterMount;
 
   if (!thread) {
     return (
@@ -33,39 +36,30 @@ export function Conversation({ threadId }: { threadId: string }) {
     );
   }
   return (
-    // The Offline banner pushes the screen down, which the keyboard's padding has to allow for.
-    <View
-      style={styles.wall}
-      onLayout={({ currentTarget }) => currentTarget?.measureInWindow((_, y) => setOffsetTop(y))}
-    >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={offsetTop} style={styles.wall}>
-        <ConversationBar thread={thread} />
-        {!thread.hidden && <ApplicationStrip thread={thread} />}
-        <View style={styles.wall}>
-          <QueryView query={messages}>
-            {(held) => <Transcript thread={thread} held={held} settled={messages.isFetchedAfterMount} />}
-          </QueryView>
-        </View>
-        <View
-          style={[
-            styles.foot,
-            thread.readOnly && styles.closed,
-            { paddingBottom: space.sm + (keyboardOpen ? 0 : bottom) },
-          ]}
-        >
-          {thread.readOnly ? (
-            <Notice tone="closed" text={t('chat.readOnly')} />
-          ) : (
-            <Composer threadId={threadId} />
-          )}
-        </View>
-      </KeyboardAvoidingView>
+    <View style={styles.wall}>
+      <ConversationBar thread={thread} />
+      {/* On a small phone, the strip and the keyboard together would leave no room for messages. */}
+      {!thread.hidden && !keyboardOpen && <ApplicationStrip thread={thread} />}
+      <View style={messages.data ? styles.wall : styles.waiting}>
+        <QueryView query={messages}>
+          {(held) => <Transcript thread={thread} held={held} settled={settled} />}
+        </QueryView>
+      </View>
+      <View style={[styles.foot, thread.readOnly && styles.closed]}>
+        {thread.readOnly ? (
+          <Notice tone="closed" text={t('chat.readOnly')} />
+        ) : (
+          <Composer threadId={threadId} />
+        )}
+        <Animated.View style={clearance} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   wall: { flex: 1, backgroundColor: colors.chat.wall },
+  waiting: { flex: 1, overflow: 'hidden', padding: space.gutter, backgroundColor: colors.page },
   foot: { padding: space.sm, backgroundColor: colors.chat.composer },
   closed: { backgroundColor: colors.card },
 });

@@ -1,5 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 
+import { colors } from '@/constants/theme';
+
 import { fieldLook, type MessageFieldProps } from './messageFieldProps';
 
 export function MessageField({ label, value, onChange, onSubmit }: MessageFieldProps) {
@@ -15,6 +17,7 @@ export function MessageField({ label, value, onChange, onSubmit }: MessageFieldP
   return (
     <textarea
       ref={field}
+      dir="auto"
       aria-label={label}
       placeholder={label}
       value={value}
@@ -31,7 +34,8 @@ export function MessageField({ label, value, onChange, onSubmit }: MessageFieldP
         border: 0,
         resize: 'none',
         lineHeight: '20px',
-        fontFamily: 'system-ui, sans-serif',
+        fontFamily: '-apple-system, "Segoe UI", Roboto, sans-serif',
+        outlineColor: colors.brand,
       }}
     />
   );

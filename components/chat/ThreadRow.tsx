@@ -3,13 +3,15 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Txt } from '@/components/ui/Txt';
-import { colors, corner, space } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import type { Thread } from '@/domain/api/chat';
 import { toCityTime } from '@/domain/cityTime';
 import { useDraft, useOutbox } from '@/hooks/chat/outbox';
 import { useFormat } from '@/hooks/useFormat';
 import { useSession } from '@/hooks/useMe';
 import { useT } from '@/lib/i18n';
+
+import { UnreadCount } from './UnreadCount';
 
 function usePreview({ id, lastMessage, readOnly, unread }: Thread) {
   const t = useT();
@@ -55,13 +57,7 @@ export function ThreadRow({ thread, today }: { thread: Thread; today: string }) 
           <Txt color={unread ? colors.ink : colors.muted} numberOfLines={1} style={styles.words}>
             {preview}
           </Txt>
-          {unread > 0 && (
-            <View role="img" aria-label={t('chat.unreadCount', { count: unread })} style={styles.count}>
-              <Txt kind="tiny" color={colors.onDark}>
-                {unread > 99 ? '99+' : unread}
-              </Txt>
-            </View>
-          )}
+          <UnreadCount count={unread} role="img" aria-label={t('chat.unreadCount', { count: unread })} />
         </View>
       </View>
     </Pressable>
@@ -81,13 +77,4 @@ const styles = StyleSheet.create({
   pressed: { backgroundColor: colors.field },
   words: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  count: {
-    minWidth: 22,
-    minHeight: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 6,
-    borderRadius: corner.round,
-    backgroundColor: colors.brand,
-  },
 });

@@ -14,7 +14,8 @@ export const fieldLook = {
   minHeight: 48,
   maxHeight: 120,
   borderRadius: 24,
-  fontSize: 15,
+  // Safari on iOS zooms the page into any smaller field.
+  fontSize: 16,
   color: colors.chat.text,
   backgroundColor: colors.card,
 };

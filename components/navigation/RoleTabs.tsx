@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { UnreadCount } from '@/components/chat/UnreadCount';
 import { Icon } from '@/components/ui/Icon';
 import { colors, type, wash } from '@/constants/theme';
 import type { Role } from '@/domain/statuses';
@@ -34,23 +35,27 @@ export function RoleTabs({ side }: { side: Role }) {
         tabBarActiveTintColor: colors.brand,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: styles.label,
+        // Four labels share the width and can't wrap. iOS shows one enlarged on a long press.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarBadgeStyle: styles.count,
         tabBarStyle: [styles.bar, { height: 64 + bottom }],
       }}
     >
       {tabs[side].map(({ route, title, icon, badge }) => {
         const count = badge ? badges[badge] : 0;
+        const label = t(`common.tab.${title}`);
         return (
           <Tabs.Screen
             key={route}
             name={route}
             options={{
-              title: t(`common.tab.${title}`),
-              tabBarBadge: count > 99 ? '99+' : count || undefined,
+              title: label,
+              tabBarAccessibilityLabel: count ? `${label}, ${t('chat.unreadCount', { count })}` : label,
               tabBarIcon: ({ color, focused }) => (
                 <View style={[styles.patch, focused && styles.lit]}>
                   <Icon name={focused ? icon : `${icon}-outline`} size={22} color={color} />
+                  {/* The library's own badge loses its number while it fades. */}
+                  <UnreadCount count={count} style={styles.count} />
                 </View>
               ),
             }}
@@ -66,5 +71,5 @@ const styles = StyleSheet.create({
   label: { ...type.tiny, fontFamily: 'System', letterSpacing: 0, marginHorizontal: -4 },
   patch: { width: 36, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
   lit: { backgroundColor: wash(colors.sage, 0.15) },
-  count: { backgroundColor: colors.brand, color: colors.onDark, fontSize: 11 },
+  count: { position: 'absolute', top: -5, right: -8 },
 });

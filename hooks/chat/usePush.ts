@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { type Href, router } from 'expo-router';
+import { type Href, router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { pushGateway } from '@/lib/push/gateway';
@@ -16,6 +16,8 @@ export function usePushRegistration() {
     queryKey: ['pushToken', permitted],
     enabled: permitted !== undefined,
     staleTime: Infinity,
+    // Only after a failure: Android would show its prompt again.
+    refetchOnReconnect: true,
     queryFn: async () => {
       const token = await pushGateway.register();
       void refetch();
@@ -25,7 +27,9 @@ export function usePushRegistration() {
     },
   });
 
-  useEffect(() => tray.onTap((path) => router.navigate(path as Href)), []);
+  // The start screen's redirect would replace the screen of a tap that launched the app.
+  const started = usePathname() !== '/';
+  useEffect(() => (started ? tray.onTap((path) => router.navigate(path as Href)) : undefined), [started]);
 
   // Banners name people and jobs, so they go when the account does.
   useEffect(() => () => void tray.clear(), []);

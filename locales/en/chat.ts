@@ -36,7 +36,7 @@ export const chat = {
   failed: 'Not sent',
   draftKept: 'You can send once you are back online. Your draft is kept.',
   readOnly: 'This chat is read-only.',
-  openApplication: 'Open the application',
+  openApplication: 'See application',
   pushDenied:
     'Notifications are off, so news shows only as badges in the app. Allow them in this device’s settings.',
   pushAllow: 'Turn on notifications',

@@ -5,6 +5,7 @@ import {
   chattingPair,
   faultyLink,
   field,
+  readUpTo,
   recordBanners,
   say,
   sendButton,
@@ -104,9 +105,45 @@ test('Acceptance 10: blocking in the chat makes it read-only and hides the adver
   await expect(field(theirs)).toBeVisible();
 });
 
+test('with many unread a thread opens at the divider, and only what was in sight is read', async ({
+  server,
+  openApp,
+}) => {
+  const { student, business, threadId, route } = await chattingPair(server);
+  const lines = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => `Line ${from + index}`);
+  const unread = async () => (await ok(student.get(`/threads/${threadId}`))).unread;
+  async function expectDividerAbove(page, text) {
+    await expect(page.getByRole('button', { name: 'New messages' })).toBeVisible();
+    await expect(page.getByText('Unread messages')).toBeInViewport();
+    await expect(bubble(page, text)).toBeInViewport();
+  }
+  await say(server, business, threadId, ...lines(1, 130));
+  await readUpTo(server, student, threadId, 60);
+
+  const page = await openApp(student, route);
+  await expectDividerAbove(page, 'Line 61');
+  await expect.poll(unread).toBeLessThan(70);
+  expect(await unread()).toBeGreaterThan(50);
+  await checkScreen(page, 'chat-unread');
+  await page.getByRole('button', { name: 'New messages' }).click();
+  await expect(bubble(page, 'Line 130')).toBeInViewport();
+  await expect.poll(unread).toBe(0);
+
+  // Again, now that the phone holds the thread.
+  await page.getByRole('button', { name: 'Back' }).click();
+  await tab(page, 'Messages').click();
+  await say(server, business, threadId, ...lines(131, 160));
+  await page.getByTestId('thread').click();
+  await expectDividerAbove(page, 'Line 131');
+  await write(page, 'Caught up');
+  await expect(tick(page, 'Caught up', 'Sent')).toBeInViewport();
+  await expect.poll(unread).toBe(0);
+});
+
 test('a long thread pages upward in place and holds new messages below', async ({ server, openApp }) => {
   const { student, business, threadId, route, move } = await chattingPair(server);
   await say(server, business, threadId, ...Array.from({ length: 80 }, (_, index) => `Line ${index + 1}`));
+  await readUpTo(server, student, threadId, 79);
   const page = await openApp(student, route, { permissions: ['clipboard-read', 'clipboard-write'] });
   const unread = async () => (await ok(student.get(`/threads/${threadId}`))).unread;
   await expect(bubble(page, 'Line 80')).toBeInViewport();

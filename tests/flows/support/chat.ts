@@ -18,20 +18,28 @@ export async function chattingPair(server) {
   return { ...pair, threadId, route: `/chat/${threadId}` };
 }
 
-/** Sends as `user` from another device. */
-export async function say(server, user, threadId, ...texts) {
+/** Emits each payload as `user`, from another device. */
+async function emitAs(server, user, event, payloads) {
   const { accessToken } = await signIn(server, user);
   const socket = io(server.url, { auth: { token: accessToken }, transports: ['websocket'], forceNew: true });
   try {
-    for (const text of texts) {
-      expect(await socket.timeout(20_000).emitWithAck('message:send', { threadId, text })).toMatchObject({
-        ok: true,
-      });
-    }
+    for (const payload of payloads)
+      expect(await socket.timeout(20_000).emitWithAck(event, payload)).toMatchObject({ ok: true });
   } finally {
     socket.disconnect();
   }
 }
+
+export const say = (server, user, threadId, ...texts) =>
+  emitAs(
+    server,
+    user,
+    'message:send',
+    texts.map((text) => ({ threadId, text })),
+  );
+
+export const readUpTo = (server, user, threadId, seq) =>
+  emitAs(server, user, 'thread:read', [{ threadId, seq }]);
 
 export const field = (page) => page.getByRole('textbox', { name: 'Message' });
 export const sendButton = (page) => page.getByRole('button', { name: 'Send', exact: true });
