@@ -15,11 +15,15 @@ export function useUpload(kind: FileKind, onUploaded: (file: UploadedFile) => vo
     mutationKey: ['upload'],
     mutationFn: (file: PickedFile) => sendFile(kind, file, setPercent),
     onSuccess: (file) => onUploaded(file),
+    // "Try again" still needs the copy.
+    onSettled: (_, error, file) => (error && isWorthRetrying(error) ? undefined : file.erase?.()),
   });
   const picking = useMutation({
     mutationFn: (source: FileSource) => pickFile(kind, source),
     onSuccess: (outcome) => {
-      if (typeof outcome === 'object') sending.mutate(outcome);
+      if (typeof outcome !== 'object') return;
+      if (sending.isError) void sending.variables.erase?.();
+      sending.mutate(outcome);
     },
   });
   const failure = picking.error ?? sending.error;
@@ -29,7 +33,7 @@ export function useUpload(kind: FileKind, onUploaded: (file: UploadedFile) => vo
     pick: picking.mutate,
     busy: sending.isPending,
     percent,
-    denied: picking.data === 'denied' && picking.variables !== 'files' ? picking.variables : undefined,
+    cameraDenied: picking.data === 'cameraDenied',
     error:
       problem?.code === 'unavailable' ? t('account.uploadFailed') : problem ? t.problem(problem) : undefined,
     retry: unsent && (() => sending.mutate(unsent)),

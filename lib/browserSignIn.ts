@@ -6,12 +6,12 @@ import { Problem } from '@/domain/problem';
 import { API_URL } from './apiUrl';
 import { currentT } from './i18n';
 
-/** Opens the server's own sign-in page, with PKCE. Null when the user closes it. */
-export async function askBrowserForCode() {
+/** Opens the server's own page to sign in or create an account, with PKCE. Null when the user closes it. */
+export async function askBrowserForCode(prompt: 'login' | 'create') {
   const request = new AuthRequest({
     clientId: 'app',
     redirectUri: Platform.OS === 'web' ? `${location.origin}/app/auth` : 'studentparttimejob://auth',
-    extraParams: { ui_locales: currentT().language },
+    extraParams: { prompt, ui_locales: currentT().language },
   });
   const result = await request.promptAsync(
     { authorizationEndpoint: `${API_URL}/auth/authorize` },

@@ -6,6 +6,7 @@ import type { FileKind } from '@/domain/api/accounts';
 import { Problem } from '@/domain/problem';
 
 import { acceptedTypes, type FileSource, PDF_TYPE, type PickedFile, type PickOutcome } from './pickedFile';
+import { eraseCopy } from './pickerCache';
 
 /** Enough to read a passport's small print, and far below the upload limit. */
 const LONGEST_SIDE = 3000;
@@ -24,9 +25,16 @@ async function asJpeg(uri: string, originalName: string): Promise<PickedFile> {
     }
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
     const name = `${originalName.replace(/\.\w+$/, '')}.jpg`;
-    return { name, isPdf: false, part: { uri: saved.uri, name, type: 'image/jpeg' } };
+    return {
+      name,
+      isPdf: false,
+      part: { uri: saved.uri, name, type: 'image/jpeg' },
+      erase: () => eraseCopy(saved.uri),
+    };
   } catch {
     throw new Problem('wrong_file_type', undefined, { variant: 'damaged' });
+  } finally {
+    await eraseCopy(uri);
   }
 }
 
@@ -35,16 +43,15 @@ async function pickDocument(kind: FileKind): Promise<PickOutcome> {
   if (!asset) return 'cancelled';
   const { uri, name, size, mimeType } = asset;
   if (kind !== 'cv' && mimeType !== PDF_TYPE) return asJpeg(uri, name);
-  return { name, size, isPdf: true, part: { uri, name, type: PDF_TYPE } };
+  return { name, size, isPdf: true, part: { uri, name, type: PDF_TYPE }, erase: () => eraseCopy(uri) };
 }
 
 export async function pickFile(kind: FileKind, source: FileSource): Promise<PickOutcome> {
   if (source === 'files') return pickDocument(kind);
-  const [ask, launch] =
-    source === 'camera'
-      ? [ImagePicker.requestCameraPermissionsAsync, ImagePicker.launchCameraAsync]
-      : [ImagePicker.requestMediaLibraryPermissionsAsync, ImagePicker.launchImageLibraryAsync];
-  if (!(await ask()).granted) return 'denied';
+  // The system's photo picker needs no permission: it hands over the one photo that the user chose.
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted)
+    return 'cameraDenied';
+  const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const asset = (await launch({ mediaTypes: 'images' })).assets?.[0];
   return asset ? asJpeg(asset.uri, asset.fileName ?? 'photo') : 'cancelled';
 }

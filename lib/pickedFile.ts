@@ -9,9 +9,11 @@ export type PickedFile = {
   isPdf: boolean;
   /** What `FormData` takes on this platform. */
   part: Blob | { uri: string; name: string; type: string };
+  /** Removes the copy that a phone's picker made. */
+  erase?: () => Promise<void>;
 };
 
-export type PickOutcome = PickedFile | 'cancelled' | 'denied';
+export type PickOutcome = PickedFile | 'cancelled' | 'cameraDenied';
 
 export const PDF_TYPE = 'application/pdf';
 

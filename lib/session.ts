@@ -6,6 +6,7 @@ import { markUnreachable } from './connectivity';
 import { observable } from './observable';
 import { erasePickedFiles } from './pickerCache';
 import { eraseQueryCache, openQueryCache } from './queryCache';
+import { showProblem } from './toast';
 import { tokenStore } from './tokenStore';
 import { asProblem, createTransport, isWorthRetrying } from './transport';
 
@@ -72,7 +73,10 @@ async function rotateTokens() {
     if (credentials === held) await keep(data, held.userId);
   } catch (error) {
     const refused = ['unauthenticated', 'suspended'].includes(asProblem(error).code);
-    if (refused && credentials === held) await close({ eraseDrafts: false });
+    if (refused && credentials === held) {
+      await close({ eraseDrafts: false });
+      showProblem(error);
+    }
     if (isWorthRetrying(error)) markUnreachable();
     throw error;
   }

@@ -9,7 +9,7 @@ import { beginSession, signOut } from '@/lib/session';
 
 type Login = Checked<typeof signInRules>;
 type StudentInput = Checked<typeof studentRules>;
-export type BusinessInput = Omit<Checked<typeof businessRules>, 'location'>;
+type BusinessInput = Omit<Checked<typeof businessRules>, 'location'>;
 
 const enter = async (path: string, body: object) =>
   beginSession((await http.post<SignedIn>(path, body)).data);
@@ -18,8 +18,8 @@ export const registerAccount = (login: Login) => enter('/auth/register', login);
 
 export const signInWithPassword = (login: Login) => enter('/auth/login', login);
 
-export async function signInThroughBrowser() {
-  const grant = await askBrowserForCode();
+export async function signInThroughBrowser(prompt: 'login' | 'create') {
+  const grant = await askBrowserForCode(prompt);
   if (grant) await enter('/auth/login', grant);
 }
 
@@ -31,10 +31,15 @@ export const submitStudent = async (input: StudentInput) =>
 export const amendStudent = async (changes: Partial<StudentInput>) =>
   (await http.patch<StudentProfile>('/me/student', changes)).data;
 
-export async function saveBusiness(input: BusinessInput, saved?: Business) {
-  const known = saved?.address === input.address ? saved.location : null;
-  const body = { ...input, location: known ?? (await locateAddress(input.address)) };
-  return (await http<Business>('/me/business', { method: saved ? 'PATCH' : 'PUT', data: body })).data;
+export async function submitBusiness(input: BusinessInput) {
+  const location = await locateAddress(input.address);
+  return (await http.put<Business>('/me/business', { ...input, location })).data;
+}
+
+export async function amendBusiness(changes: Partial<BusinessInput>, saved: Business) {
+  const unplaced = changes.address ?? (saved.location ? undefined : saved.address);
+  const location = unplaced ? await locateAddress(unplaced) : null;
+  return (await http.patch<Business>('/me/business', { ...changes, ...(location && { location }) })).data;
 }
 
 export const changePassword = async (input: Checked<typeof passwordChangeRules>) =>

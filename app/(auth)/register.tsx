@@ -1,5 +1,5 @@
 import { LoginForm } from '@/components/account/LoginForm';
 
 export default function RegisterRoute() {
-  return <LoginForm mode="register" />;
+  return <LoginForm startWith="register" />;
 }

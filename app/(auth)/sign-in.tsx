@@ -1,5 +1,5 @@
 import { LoginForm } from '@/components/account/LoginForm';
 
 export default function SignInRoute() {
-  return <LoginForm mode="signIn" />;
+  return <LoginForm startWith="signIn" />;
 }

@@ -37,7 +37,7 @@ export default function BusinessTab() {
       <MenuRow
         icon="image-outline"
         label={t('account.photo')}
-        onPress={() => router.push('/settings/edit')}
+        onPress={() => router.push('/settings/edit?only=file')}
       />
     </ProfileFrame>
   );

@@ -16,7 +16,6 @@ export default function StudentTab() {
   const me = useMe();
   if (!me?.student) return null;
   const { student, user } = me;
-  const edit = () => router.push('/settings/edit');
   return (
     <ProfileFrame
       banner={
@@ -41,7 +40,11 @@ export default function StudentTab() {
         detail={format.hours(totalMinutes(student.availability))}
         onPress={() => router.push('/availability')}
       />
-      <MenuRow icon="document-text-outline" label={t('account.replaceCv')} onPress={edit} />
+      <MenuRow
+        icon="document-text-outline"
+        label={t('account.replaceCv')}
+        onPress={() => router.push('/settings/edit?only=file')}
+      />
     </ProfileFrame>
   );
 }

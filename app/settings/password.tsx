@@ -27,7 +27,7 @@ export default function PasswordRoute() {
 
   function save() {
     const values = form.check(passwordChangeRules, { password, newPassword });
-    if (values) change.run(values);
+    if (values && !change.busy && !change.disabled) change.run(values);
   }
 
   return (
@@ -46,6 +46,7 @@ export default function PasswordRoute() {
         form={form}
         value={newPassword}
         onChange={setNewPassword}
+        onSubmit={save}
       />
       <Button
         label={t('common.save')}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { NeighbourhoodField } from '@/components/jobs/NeighbourhoodField';
 import { Chip } from '@/components/ui/Chip';
@@ -70,6 +70,7 @@ export function BusinessContactFields(props: FieldsProps<BusinessDetails>) {
       <NeighbourhoodField {...choice('neighbourhood')} />
       <Input
         label={t('account.address')}
+        hint={Platform.OS === 'android' ? t('account.addressHint') : undefined}
         icon="location-outline"
         autoComplete="street-address"
         {...typed('address')}

@@ -1,70 +1,65 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
+import { corner } from '@/constants/theme';
 import { businessRules, REVIEWED_BUSINESS_FIELDS } from '@/domain/accountRules';
 import type { Business } from '@/domain/api/accounts';
-import { updateMe } from '@/hooks/updateMe';
-import { useEdits } from '@/hooks/useEdits';
-import { useWrite } from '@/hooks/useWrite';
+import { usePhoto } from '@/hooks/usePhoto';
 import { useT } from '@/lib/i18n';
-import { type BusinessInput, saveBusiness } from '@/services/account';
+import { amendBusiness } from '@/services/account';
 
 import { BusinessContactFields, type BusinessDetails, BusinessIdentityFields } from './BusinessFields';
-import { EditFrame } from './EditFrame';
-import { bindFields } from './formParts';
+import { EditForm } from './EditForm';
+import { bindFields, type FieldsProps } from './formParts';
 import { UploadField } from './UploadField';
 
-export function EditBusiness({ business }: { business: Business }) {
+type Values = BusinessDetails & { photoKey: string | null };
+
+function PictureField(props: FieldsProps<Values>) {
   const t = useT();
-  const { fields, state, touches, markSaved } = useEdits<
-    BusinessDetails & { photoKey: string | null; photoName?: string }
-  >(business);
-  const write = useWrite((input: BusinessInput) => saveBusiness(input, business), {
-    form: fields.form,
-    refresh: ['ownAdverts'],
-    onDone: (amended) => {
-      updateMe({ business: amended });
-      markSaved();
-    },
-  });
-  const { set } = bindFields(fields);
-  const { photoKey, photoName } = fields.values;
-
-  function save() {
-    const input = fields.form.check(businessRules, fields.values);
-    if (input) write.run(input);
-  }
-
+  const { value: key, error, onChange } = bindFields(props).choice('photoKey');
+  const picture = usePhoto(key);
   return (
-    <EditFrame
-      {...state}
-      title={t('account.editBusiness')}
-      rejectReason={business.verification === 'rejected' ? business.rejectReason : null}
-      recheckWarning={
-        business.verification === 'verified' && touches(REVIEWED_BUSINESS_FIELDS)
-          ? t('account.businessRecheck')
-          : undefined
-      }
-      write={write}
-      onSave={save}
-    >
-      <BusinessIdentityFields {...fields} />
-      <BusinessContactFields {...fields} />
+    <>
+      {picture ? (
+        <Image source={{ uri: picture }} accessibilityLabel={t('account.photo')} style={styles.picture} />
+      ) : null}
       <UploadField
         kind="photo"
-        current={photoKey ? (photoName ?? t('account.onFile')) : undefined}
-        error={fields.form.error('photoKey')}
-        onUploaded={({ key, name }) => {
-          set('photoKey', key);
-          set('photoName', name);
-        }}
+        current={key && !error ? t('account.onFile') : undefined}
+        error={error}
+        onUploaded={(file) => onChange(file.key)}
       />
-      {photoKey ? (
-        <Button
-          label={t('account.removePhoto')}
-          kind="bare"
-          size="small"
-          onPress={() => set('photoKey', null)}
-        />
+      {key ? (
+        <Button label={t('account.removePhoto')} kind="bare" size="small" onPress={() => onChange(null)} />
       ) : null}
-    </EditFrame>
+    </>
   );
 }
+
+export function EditBusiness({ business, fileOnly }: { business: Business; fileOnly: boolean }) {
+  const t = useT();
+  return (
+    <EditForm<Values, typeof businessRules>
+      title={t(fileOnly ? 'account.photo' : 'account.editBusiness')}
+      profile={business}
+      original={business}
+      rules={businessRules}
+      recheck={{ fields: REVIEWED_BUSINESS_FIELDS, warning: t('account.businessRecheck') }}
+      send={async (changes) => ({ business: await amendBusiness(changes, business) })}
+    >
+      {(fields) => (
+        <>
+          {!fileOnly && <BusinessIdentityFields {...fields} />}
+          {!fileOnly && <BusinessContactFields {...fields} />}
+          <PictureField {...fields} />
+        </>
+      )}
+    </EditForm>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: 120, height: 120, alignSelf: 'center', borderRadius: corner.round },
+});

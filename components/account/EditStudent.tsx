@@ -1,58 +1,43 @@
-import { REVIEWED_STUDENT_FIELDS, studentDetailRules } from '@/domain/accountRules';
+import { Notice } from '@/components/ui/Notice';
+import { REVIEWED_STUDENT_FIELDS, studentRules } from '@/domain/accountRules';
 import type { StudentProfile } from '@/domain/api/accounts';
-import { updateMe } from '@/hooks/updateMe';
-import { useEdits } from '@/hooks/useEdits';
-import { useWrite } from '@/hooks/useWrite';
 import { useT } from '@/lib/i18n';
 import { amendStudent } from '@/services/account';
 
-import { EditFrame } from './EditFrame';
+import { EditForm } from './EditForm';
 import {
-  fileKeys,
   StudentDetailFields,
   type StudentDetails,
   StudentFileFields,
   type StudentFiles,
+  withFileKeys,
 } from './StudentFields';
 
-export function EditStudent({ student }: { student: StudentProfile }) {
+export function EditStudent({ student, fileOnly }: { student: StudentProfile; fileOnly: boolean }) {
   const t = useT();
-  const { name, university, course, neighbourhood, verification } = student;
-  const { fields, state, touches, markSaved } = useEdits<StudentDetails & StudentFiles>({
-    name,
-    university,
-    course,
-    neighbourhood,
-  });
-  const write = useWrite(amendStudent, {
-    form: fields.form,
-    onDone: (amended) => {
-      updateMe({ student: amended });
-      markSaved();
-    },
-  });
+  const { name, university, course, neighbourhood } = student;
   const onFile = student.documentsOnFile ? t('account.onFile') : undefined;
-
-  function save() {
-    const details = fields.form.check(studentDetailRules, fields.values);
-    if (details) write.run({ ...details, ...fileKeys(fields.values) });
-  }
-
   return (
-    <EditFrame
-      {...state}
-      title={t('account.editProfile')}
-      rejectReason={verification === 'rejected' ? student.rejectReason : null}
-      recheckWarning={
-        verification === 'verified' && touches(REVIEWED_STUDENT_FIELDS)
-          ? t('account.studentRecheck')
-          : undefined
-      }
-      write={write}
-      onSave={save}
+    <EditForm<StudentDetails & StudentFiles, typeof studentRules>
+      title={t(fileOnly ? 'account.replaceCv' : 'account.editProfile')}
+      profile={student}
+      original={{ name, university, course, neighbourhood }}
+      rules={studentRules}
+      toInput={withFileKeys}
+      recheck={{ fields: REVIEWED_STUDENT_FIELDS, warning: t('account.studentRecheck') }}
+      send={async (changes) => ({ student: await amendStudent(changes) })}
     >
-      <StudentDetailFields {...fields} />
-      <StudentFileFields {...fields} saved={{ cv: student.cvName, studyProof: onFile, idDoc: onFile }} />
-    </EditFrame>
+      {(fields) => (
+        <>
+          {!fileOnly && <StudentDetailFields {...fields} />}
+          <StudentFileFields
+            {...fields}
+            kinds={fileOnly ? ['cv'] : undefined}
+            saved={{ cv: student.cvName, studyProof: onFile, idDoc: onFile }}
+          />
+          {!fileOnly && !student.documentsOnFile && <Notice text={t('account.documentsErased')} />}
+        </>
+      )}
+    </EditForm>
   );
 }

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
@@ -20,22 +20,20 @@ import { Masthead } from './Masthead';
 import { PasswordInput } from './PasswordInput';
 
 const modes = {
-  signIn: {
-    rules: signInRules,
-    send: signInWithPassword,
-    other: '/register',
-    otherLabel: 'account.toRegister',
-  },
-  register: { rules: signUpRules, send: registerAccount, other: '/sign-in', otherLabel: 'account.toSignIn' },
+  signIn: { rules: signInRules, send: signInWithPassword, prompt: 'login', other: 'register' },
+  register: { rules: signUpRules, send: registerAccount, prompt: 'create', other: 'signIn' },
 } as const;
 
-export function LoginForm({ mode }: { mode: keyof typeof modes }) {
+export function LoginForm({ startWith }: { startWith: keyof typeof modes }) {
   const t = useT();
   const form = useForm();
   const contact = useServiceFacts().data?.operatorContact;
+  const passwordInput = useRef<TextInput>(null);
+  // Switching in place keeps what was typed.
+  const [mode, setMode] = useState(startWith);
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
-  const { rules, send, other, otherLabel } = modes[mode];
+  const { rules, send, prompt, other } = modes[mode];
   const browser = useWrite(signInThroughBrowser);
   const login = useWrite(send, {
     form,
@@ -52,7 +50,7 @@ export function LoginForm({ mode }: { mode: keyof typeof modes }) {
   }
 
   return (
-    <Screen header={<TopBar />}>
+    <Screen key={mode} header={<TopBar />}>
       <Masthead
         icon="shield-checkmark-outline"
         title={t(`account.${mode}`)}
@@ -71,8 +69,12 @@ export function LoginForm({ mode }: { mode: keyof typeof modes }) {
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordInput.current?.focus()}
       />
       <PasswordInput
+        ref={passwordInput}
         label={t('account.password')}
         field="password"
         isNew={mode === 'register'}
@@ -95,9 +97,16 @@ export function LoginForm({ mode }: { mode: keyof typeof modes }) {
         kind="outlined"
         busy={browser.busy}
         disabled={browser.disabled}
-        onPress={browser.run}
+        onPress={() => browser.run(prompt)}
       />
-      <Button label={t(otherLabel)} kind="bare" onPress={() => router.replace(other)} />
+      <Button
+        label={t(other === 'register' ? 'account.toRegister' : 'account.toSignIn')}
+        kind="bare"
+        onPress={() => {
+          setMode(other);
+          form.setProblems([]);
+        }}
+      />
       {mode === 'signIn' && (
         <Notice text={t('account.forgot') + (contact ? ` ${t('account.contact', { contact })}` : '')} />
       )}

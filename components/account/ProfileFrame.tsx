@@ -19,8 +19,8 @@ export function ProfileFrame({ banner, facts, children }: Props) {
       <ScrollView showsVerticalScrollIndicator={false} style={styles.page}>
         {banner}
         <View style={styles.body}>
-          <View style={styles.facts}>{facts}</View>
           <VerificationNotice />
+          <View style={styles.facts}>{facts}</View>
           <PushNotice />
           <AccountMenu>{children}</AccountMenu>
           <LeaveButtons />

@@ -21,30 +21,35 @@ export function RoleChoice() {
   const choose = useWrite(chooseRole, { onDone: updateMe, refresh: ['me'] });
   return (
     <Screen>
-      <Masthead icon="people-outline" title={t('account.roleTitle')} />
-      <View role="radiogroup" aria-label={t('account.roleTitle')} style={styles.choices}>
-        {(['student', 'business'] as const).map((option) => (
-          <Tile
-            key={option}
-            emoji={option === 'student' ? '🎓' : '🏪'}
-            title={t(`account.${option}`)}
-            text={t(`account.${option}Text`)}
-            chosen={role === option}
-            onPress={() => setRole(option)}
-          />
-        ))}
+      <View style={styles.page}>
+        <Masthead icon="people-outline" title={t('account.roleTitle')} />
+        <View role="radiogroup" aria-label={t('account.roleTitle')} style={styles.choices}>
+          {(['student', 'business'] as const).map((option) => (
+            <Tile
+              key={option}
+              emoji={option === 'student' ? '🎓' : '🏪'}
+              title={t(`account.${option}`)}
+              text={t(`account.${option}Text`)}
+              chosen={role === option}
+              onPress={() => setRole(option)}
+            />
+          ))}
+        </View>
+        <Notice text={t('account.roleFixed')} />
+        <Button
+          label={t('common.continue')}
+          size="large"
+          busy={choose.busy}
+          disabled={!role || choose.disabled}
+          onPress={() => role && choose.run(role)}
+        />
+        <LeaveButtons quiet />
       </View>
-      <Notice text={t('account.roleFixed')} />
-      <Button
-        label={t('common.continue')}
-        size="large"
-        busy={choose.busy}
-        disabled={!role || choose.disabled}
-        onPress={() => role && choose.run(role)}
-      />
-      <LeaveButtons quiet />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ choices: { flexDirection: 'row', gap: space.md } });
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: 'center', gap: space.lg },
+  choices: { flexDirection: 'row', gap: space.md },
+});

@@ -2,32 +2,35 @@ import { Fragment, type ReactNode, useEffect } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { TopBar } from '@/components/ui/TopBar';
 import { Txt } from '@/components/ui/Txt';
-import { colors, corner, space } from '@/constants/theme';
+import { colors, corner, space, TOUCH_TARGET } from '@/constants/theme';
 import { useOnline } from '@/hooks/useOnline';
+import { useTopInset } from '@/hooks/useTopInset';
 import { useUploading } from '@/hooks/useUpload';
 import { useT } from '@/lib/i18n';
 
 import { LeaveButtons } from './LeaveButtons';
 
+export type StepName = 'aboutYou' | 'yourWeek' | 'documents' | 'yourBusiness' | 'whereabouts';
+
 type Props = {
+  name: StepName;
   /** Counted from 0. */
   step: number;
   steps: number;
-  title: string;
-  text: string;
   busy: boolean;
   onStep: (step: number) => void;
   onNext: () => void;
   children: ReactNode;
 };
 
-export function SetupStep({ step, steps, title, text, busy, onStep, onNext, children }: Props) {
+export function SetupStep({ name, step, steps, busy, onStep, onNext, children }: Props) {
   const t = useT();
   const online = useOnline();
   const uploading = useUploading();
+  const top = useTopInset();
   const last = step === steps - 1;
 
   useEffect(() => {
@@ -41,8 +44,9 @@ export function SetupStep({ step, steps, title, text, busy, onStep, onNext, chil
 
   const hueOf = (index: number) =>
     index < step ? colors.success : index === step ? colors.brand : colors.outline;
-  return (
-    <Screen key={step} header={step > 0 ? <TopBar onBack={() => onStep(step - 1)} /> : undefined}>
+  const header = (
+    <View style={[styles.bar, { paddingTop: top + space.md }]}>
+      {step > 0 && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => onStep(step - 1)} />}
       <View aria-hidden style={styles.progress}>
         {Array.from({ length: steps }, (_, index) => (
           <Fragment key={index}>
@@ -51,30 +55,36 @@ export function SetupStep({ step, steps, title, text, busy, onStep, onNext, chil
           </Fragment>
         ))}
       </View>
+    </View>
+  );
+  const footer = (
+    <Button
+      label={t(last ? 'account.submit' : 'common.continue')}
+      busy={busy}
+      disabled={last && (!online || uploading)}
+      onPress={onNext}
+    />
+  );
+  return (
+    <Screen key={step} header={header} footer={footer}>
       <View style={styles.words}>
         <Txt kind="label" color={colors.brand}>
           {t('account.step', { step: step + 1, steps })}
         </Txt>
         <Txt kind="page" role="heading">
-          {title}
+          {t(`account.${name}`)}
         </Txt>
-        <Txt color={colors.secondary}>{text}</Txt>
+        <Txt color={colors.secondary}>{t(`account.${name}Text`)}</Txt>
       </View>
       {children}
-      <Button
-        label={t(last ? 'account.submit' : 'common.continue')}
-        size="large"
-        busy={busy}
-        disabled={last && (!online || uploading)}
-        onPress={onNext}
-      />
       {step === 0 && <LeaveButtons quiet />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  bar: { flexDirection: 'row', gap: space.lg, paddingHorizontal: space.gutter, paddingBottom: space.xs },
+  progress: { flex: 1, height: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   link: { flex: 1, height: 2 },
   dot: { width: 10, height: 10, borderRadius: corner.round },
   words: { gap: space.xs },

@@ -17,7 +17,9 @@ const DOCUMENTS = ['cv', 'studyProof', 'idDoc'] as const;
 type DocumentKind = (typeof DOCUMENTS)[number];
 export type StudentFiles = Partial<Record<`${DocumentKind}Key`, UploadedFile>>;
 
-export const fileKeys = (files: StudentFiles) => ({
+/** A form holds whole uploads, to show their names. The server takes their keys. */
+export const withFileKeys = (files: StudentFiles) => ({
+  ...files,
   cvKey: files.cvKey?.key,
   studyProofKey: files.studyProofKey?.key,
   idDocKey: files.idDocKey?.key,
@@ -47,11 +49,14 @@ export function StudentDetailFields(props: FieldsProps<StudentDetails>) {
   );
 }
 
-type FileProps = FieldsProps<StudentFiles> & { saved?: Partial<Record<DocumentKind, string>> };
+type FileProps = FieldsProps<StudentFiles> & {
+  kinds?: readonly DocumentKind[];
+  saved?: Partial<Record<DocumentKind, string>>;
+};
 
-export function StudentFileFields({ saved, ...props }: FileProps) {
+export function StudentFileFields({ kinds = DOCUMENTS, saved, ...props }: FileProps) {
   const { choice } = bindFields(props);
-  return DOCUMENTS.map((kind) => {
+  return kinds.map((kind) => {
     const { value, error, onChange } = choice(`${kind}Key`);
     return (
       <UploadField

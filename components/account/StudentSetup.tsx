@@ -2,70 +2,44 @@ import { AvailabilityGrid } from '@/components/availability/AvailabilityGrid';
 import { FieldError } from '@/components/ui/FieldError';
 import { studentDetailRules, studentFileRules, studentRules } from '@/domain/accountRules';
 import type { WeekRange } from '@/domain/week';
-import { updateMe } from '@/hooks/updateMe';
-import { useSetupDraft } from '@/hooks/useSetupDraft';
-import { useWrite } from '@/hooks/useWrite';
-import { useT } from '@/lib/i18n';
 import { submitStudent } from '@/services/account';
 
-import { bindFields } from './formParts';
-import { SetupStep } from './SetupStep';
+import { bindFields, type FieldsProps } from './formParts';
+import { SetupForm } from './SetupForm';
 import {
-  fileKeys,
   StudentDetailFields,
   type StudentDetails,
   StudentFileFields,
   type StudentFiles,
+  withFileKeys,
 } from './StudentFields';
 
-const blank: StudentDetails & StudentFiles & { availability: WeekRange[] } = {
-  name: '',
-  university: '',
-  course: '',
-  neighbourhood: null,
-  availability: [],
-};
-const steps = [studentDetailRules, { availability: studentRules.availability }, studentFileRules];
-const headings = ['aboutYou', 'yourWeek', 'documents'] as const;
+type Values = StudentDetails & StudentFiles & { availability: WeekRange[] };
+
+const blank: Values = { name: '', university: '', course: '', neighbourhood: null, availability: [] };
+
+function WeekField(props: FieldsProps<Values>) {
+  const { error, ...grid } = bindFields(props).choice('availability');
+  return (
+    <>
+      <AvailabilityGrid {...grid} />
+      <FieldError message={error} />
+    </>
+  );
+}
 
 export function StudentSetup() {
-  const t = useT();
-  const { fields, progress, advance, reveal, discard } = useSetupDraft(blank, steps);
-  const submit = useWrite(submitStudent, {
-    form: fields.form,
-    onProblem: (problem) => {
-      if (problem.field && problem.field in studentFileRules) fields.onChange({ [problem.field]: undefined });
-      reveal(problem);
-    },
-    onDone: (student) => {
-      updateMe({ student });
-      discard();
-    },
-  });
-  const heading = headings[progress.step] ?? 'aboutYou';
-  const { error, ...grid } = bindFields(fields).choice('availability');
-
-  function next() {
-    const profile = advance(studentRules, { ...fields.values, ...fileKeys(fields.values) });
-    if (profile) submit.run(profile);
-  }
-
   return (
-    <SetupStep
-      {...progress}
-      title={t(`account.${heading}`)}
-      text={t(`account.${heading}Text`)}
-      busy={submit.busy}
-      onNext={next}
-    >
-      {heading === 'aboutYou' && <StudentDetailFields {...fields} />}
-      {heading === 'yourWeek' && (
-        <>
-          <AvailabilityGrid {...grid} />
-          <FieldError message={error} />
-        </>
-      )}
-      {heading === 'documents' && <StudentFileFields {...fields} />}
-    </SetupStep>
+    <SetupForm<Values, typeof studentRules>
+      blank={blank}
+      rules={studentRules}
+      steps={[
+        { name: 'aboutYou', rules: studentDetailRules, Fields: StudentDetailFields },
+        { name: 'yourWeek', rules: { availability: studentRules.availability }, Fields: WeekField },
+        { name: 'documents', rules: studentFileRules, Fields: StudentFileFields },
+      ]}
+      toInput={withFileKeys}
+      send={async (input) => ({ student: await submitStudent(input) })}
+    />
   );
 }

@@ -71,6 +71,11 @@ export function UploadField({ kind, current, error, onUploaded }: Props) {
           </Txt>
           {upload.busy && <View style={[styles.meter, { width: `${upload.percent}%` }]} />}
         </View>
+        {done && (
+          <Txt kind="label" color={colors.brand}>
+            {t('account.replace')}
+          </Txt>
+        )}
       </Pressable>
       {/* Inline, because iOS can't present a picker while a sheet is sliding away. */}
       {choosing &&
@@ -84,8 +89,8 @@ export function UploadField({ kind, current, error, onUploaded }: Props) {
             onPress={() => pick(source)}
           />
         ))}
-      {upload.denied && (
-        <Notice tone="waiting" icon="lock-closed-outline" text={t(`account.${upload.denied}Denied`)}>
+      {upload.cameraDenied && (
+        <Notice tone="waiting" icon="lock-closed-outline" text={t('account.cameraDenied')}>
           <Button label={t('account.files')} size="small" onPress={() => pick('files')} />
           <Button
             label={t('account.openSettings')}

@@ -14,7 +14,14 @@ import { Tile } from './Tile';
 export function WelcomeView() {
   const t = useT();
   return (
-    <Screen>
+    <Screen
+      footer={
+        <>
+          <Button label={t('account.register')} onPress={() => router.push('/register')} />
+          <Button label={t('account.signIn')} kind="outlined" onPress={() => router.push('/sign-in')} />
+        </>
+      }
+    >
       <View style={styles.backdrop}>
         <View style={[styles.circle, styles.upper]} />
         <View style={[styles.circle, styles.lower]} />
@@ -29,16 +36,7 @@ export function WelcomeView() {
           <Tile emoji="⚡" title={t('account.applyTitle')} text={t('account.applyText')} />
           <Tile emoji="💬" title={t('account.chatTitle')} text={t('account.chatText')} />
         </Rise>
-        <Rise order={4} style={styles.ways}>
-          <Button label={t('account.register')} size="large" onPress={() => router.push('/register')} />
-          <Button
-            label={t('account.signIn')}
-            size="large"
-            kind="outlined"
-            onPress={() => router.push('/sign-in')}
-          />
-          <LegalLinks />
-        </Rise>
+        <LegalLinks />
       </View>
     </Screen>
   );
@@ -51,5 +49,4 @@ const styles = StyleSheet.create({
   lower: { width: 200, bottom: -60, right: -60, backgroundColor: wash(colors.forest, 0.06) },
   page: { flexGrow: 1, justifyContent: 'center', gap: space.md },
   pair: { flexDirection: 'row', gap: space.md },
-  ways: { gap: space.md, marginTop: space.sm },
 });

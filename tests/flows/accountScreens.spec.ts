@@ -1,7 +1,7 @@
-import { newBusiness, newStudent, newUser, ok, publishAdvert, signInReviewer, test } from './support';
+import { expect, newBusiness, newStudent, newUser, ok, publishAdvert, signInReviewer, test } from './support';
 import { button, field } from './support/accountSteps';
-import { say } from './support/chat';
-import { checkScreens, checkStates, PHONES } from './support/screens';
+import { chattingPair, say } from './support/chat';
+import { checkLayout, checkScreens, checkStates, PHONES } from './support/screens';
 
 const STUDENT = 'Maria de la Concepció Fernández-Villaverde i Puigdomènech';
 const BUSINESS = 'Cafeteria, Forn i Pastisseria Germans Casadevall-Montserrat';
@@ -114,7 +114,22 @@ for (const phone of PHONES) {
     const decision = { verification: 'rejected', rejectReason: REASON, revision: 1 };
     await ok((await signInReviewer(server)).post(`/review/businesses/${refused.businessId}`, decision));
 
-    await checkScreens(openApp, null, phone, signedOut);
+    const browser = await checkScreens(openApp, null, phone, signedOut);
+    const request = new URLSearchParams({
+      redirect_uri: `${server.url}/app/auth`,
+      code_challenge: 'c'.repeat(43),
+      code_challenge_method: 'S256',
+    });
+    for (const [name, query] of [
+      ['authorize', request],
+      ['reset', 'code=spent'],
+    ]) {
+      await browser.goto(`/auth/${name}?${query}`);
+      await browser.getByRole('button').click();
+      await expect(browser.getByRole('alert')).toBeVisible();
+      await expect(browser.locator('html')).toHaveAttribute('lang', phone.language);
+      await checkLayout(browser, `page-${name}-${phone.language}`);
+    }
     await checkScreens(openApp, await newUser(server), phone, studentSetup);
     await checkScreens(openApp, await newUser(server, 'business'), phone, businessSetup);
     await checkScreens(openApp, student, phone, studentScreens);
@@ -126,10 +141,13 @@ test('each screen that loads data has its loading, error, empty and offline stat
   server,
   openApp,
 }) => {
-  const student = await newStudent(server);
+  const { student, threadId, route } = await chattingPair(server);
   for (const screen of [
     { name: 'start', route: '/profile', api: '/me', shows: student.name },
-    { name: 'messages', route: '/messages', api: '/threads', shows: 'No chats yet' },
+    { name: 'hidden-chats', route: '/hidden-chats', api: '/threads', shows: 'No hidden chats' },
+    { name: 'messages', route: '/messages', api: '/threads', shows: 'No messages yet' },
+    { name: 'chat', route, api: `/threads/${threadId}/messages`, shows: 'Say hello' },
+    { name: 'privacy', route: '/privacy', api: '/auth/about', shows: 'What we keep' },
   ])
     await checkStates(openApp, student, screen);
 });

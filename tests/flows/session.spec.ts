@@ -1,4 +1,5 @@
-import { expect, newBusiness, newStudent, publishAdvert, test } from './support';
+import { expect, newBusiness, newStudent, ok, publishAdvert, test } from './support';
+import { signOut } from './support/accountSteps';
 import { button, expectJobs, savedOnPhone } from './support/jobs';
 
 async function openWithOneJob(openApp, server, options = {}) {
@@ -34,13 +35,22 @@ test('Scenario 9: a refresh that answers 503 leaves her signed in, with the save
 test('Scenario 11: after signing out, nothing of the account is stored', async ({ openApp, server }) => {
   const page = await openWithOneJob(openApp, server);
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await button(page, 'Sign out').click();
+  await signOut(page);
   await expect(button(page, 'Create account')).toBeVisible();
   await page.reload();
   await expect(button(page, 'Create account')).toBeVisible();
   expect(
     await page.evaluate(() => Object.keys(localStorage).filter((key) => !key.startsWith('device:'))),
   ).toEqual([]);
+});
+
+test('a password change on another device signs this one out, and says so', async ({ openApp, server }) => {
+  const student = await newStudent(server);
+  const page = await openApp(student, '/messages');
+  await expect(page.getByText('No chats yet')).toBeVisible();
+  await ok(student.put('/me/password', { password: student.password, newPassword: 'a longer secret' }));
+  await expect(page.getByText('Sign in to continue.')).toBeVisible();
+  await expect(page).toHaveURL(/\/welcome$/);
 });
 
 test('a signed-in screen sends a stranger to Welcome', async ({ openApp }) => {

@@ -12,6 +12,11 @@ export async function enterLogin(page, action, { email, password }) {
   await button(page, action).click();
 }
 
+export async function signOut(page) {
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+}
+
 export async function chooseFile(page, kind, file) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByTestId(`upload-${kind}`).getByRole('button').first().click();

@@ -95,7 +95,9 @@ export async function checkScreen(page, name) {
     await page.screenshot({ path: path.join(process.env.SCREENSHOTS, `${name}.png`) });
   // Text that is still fading in has too little contrast, so look again.
   await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    // Legacy mode runs axe in the page itself, and not in a new tab each time.
+    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+    const { violations } = await axe.analyze();
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect(
       serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${name}: ${id}: ${html.slice(0, 240)}`)),

@@ -18,9 +18,9 @@ export const PHONES = [
 
 export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
-/** A phone's text setting scales words and leaves icons and spacing alone. */
+/** A phone's text setting scales words and leaves icons, spacing and the tab bar alone. */
 const enlargeText = (page, scale) =>
-  page.addStyleTag({ content: `[dir=auto]:not([style*=ionicons i]) { zoom: ${scale} }` });
+  page.addStyleTag({ content: `[dir=auto]:not([style*=ionicons i], [role=tab] *) { zoom: ${scale} }` });
 
 /** Words and controls that run off the side of the screen, outside a row that scrolls sideways. */
 const overflowing = (page) =>
