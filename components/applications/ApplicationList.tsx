@@ -5,7 +5,7 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
-import type { Status } from '@/domain/statuses';
+import { STATUS_GROUPS } from '@/domain/statuses';
 import { useOwnApplications } from '@/hooks/useApplications';
 import { useFormat } from '@/hooks/useFormat';
 import { useT } from '@/lib/i18n';
@@ -13,9 +13,6 @@ import { useT } from '@/lib/i18n';
 import { StatusCard } from './StatusCard';
 import { StatusCounts } from './StatusCounts';
 import { Timeline } from './Timeline';
-
-// Those with somewhere to be come first.
-const GROUPS: Status[] = ['trial', 'interview', 'shortlisted', 'applied', 'hired', 'rejected', 'withdrawn'];
 
 export function ApplicationList() {
   const t = useT();
@@ -33,7 +30,7 @@ export function ApplicationList() {
     >
       <GroupedList
         query={applications}
-        groups={GROUPS}
+        groups={STATUS_GROUPS}
         groupOf={({ status }) => status}
         labelOf={(status) => `${t(`common.status.${status}`)} · ${counts?.[status] ?? 0}`}
         renderCard={(application) => (

@@ -26,8 +26,8 @@ import { Timeline } from './Timeline';
 
 type Props = { application: Application; role: Role };
 
-/** Only a business gets the CV, and a block takes its moves away with it. */
-const isDeciding = ({ student, status }: Application) => !!student?.cvKey && !isFinal(status);
+/** Only a business is given `student`. */
+const isDeciding = ({ student, status, onHold }: Application) => !!student && !onHold && !isFinal(status);
 
 function OtherPartyMenu({ application: { advert, student, studentId }, role }: Props) {
   const { ownerUserId, name } = advert.business;
@@ -51,7 +51,11 @@ function ApplicationBody({ application, role }: Props) {
       ) : (
         <JobSummary application={application} />
       )}
-      <AppointmentNotice application={application} />
+      {application.onHold && !isFinal(status) ? (
+        <Notice tone="closed" text={t.problem({ code: 'illegal_move', params: { variant: 'on_hold' } })} />
+      ) : (
+        <AppointmentNotice application={application} />
+      )}
       {isDeciding(application) && needsAppointment(status) && (
         <RescheduleButton application={application} kind={status} />
       )}
@@ -63,7 +67,9 @@ function ApplicationBody({ application, role }: Props) {
           onPress={() => router.navigate(`/chat/${threadId}`)}
         />
       )}
-      {role === 'student' && status === 'applied' && <Notice text={t('desk.detail.chatLater')} />}
+      {role === 'student' && status === 'applied' && !application.onHold && (
+        <Notice text={t('desk.detail.chatLater')} />
+      )}
       {answers.length > 0 && (
         <Card emoji="💬" title={t('desk.detail.answers')}>
           {answers.map((answer, index) => (

@@ -15,7 +15,7 @@ type Props<T, Group> = {
   empty: ReactElement;
 };
 
-/** The loaded items under their groups' labels. Empty groups are left out. */
+/** Items under their groups' labels. The server must page them in the order of `groups`. */
 export function GroupedList<T extends { id: string }, Group extends string>({
   query,
   groups,

@@ -50,7 +50,7 @@ test('Acceptance 12: pay 0 and an end before the start are refused with field er
   await fillShift(row, ['Friday', 'Saturday'], '20', '1730');
   for (const action of ['Save draft', 'Publish']) {
     await button(page, action).click();
-    await expect(page.getByText('Pay must be between 1 and 100 €/h.')).toBeVisible();
+    await expect(page.getByText('Pay must be between 1 and 100 €/h.')).toBeInViewport();
     await expect(row).toContainText('End time must be after start time.');
   }
   await checkScreen(page, 'advert-errors');
@@ -95,6 +95,10 @@ test('Scenario 4: pay is typed with a comma or a dot, and low pay warns but save
     await expect(pay(page)).toHaveValue(typed);
   }
 
+  await page.goBack();
+  await button(page.getByRole('dialog'), 'Cancel').click();
+  await expect(page).toHaveURL(/\/advert\//);
+  await expect(pay(page)).toHaveValue('0,99');
   await button(page, 'Back').click();
   await button(page.getByRole('dialog'), 'Discard').click();
   await expect(page.getByTestId('own-advert')).toContainText('8.00 €/h');
@@ -118,4 +122,38 @@ test('an advert is closed and reopened, and a draft is deleted', async ({ server
   await button(cards, 'Reopen').click();
   await expect(button(cards, 'Close advert')).toBeVisible();
   expect(await ownAdverts(business)).toMatchObject([{ state: 'live' }]);
+});
+
+test('a save whose answer is lost makes one advert, with the edits made since', async ({
+  server,
+  openApp,
+}) => {
+  const business = await newBusiness(server);
+  const page = await openApp(business, '/advert/new');
+  await page.getByRole('radio', { name: 'Tutor', exact: true }).click();
+  await pay(page).fill('14');
+  await fillShift(page.getByTestId('shift-row'), ['Monday'], '17', '19');
+  const loseAnswer = async (call) => {
+    await call.fetch();
+    await call.abort('timedout');
+  };
+  await page.route(`${server.url}/adverts`, loseAnswer, { times: 1 });
+  await button(page, 'Save draft').click();
+  await expect(button(page, 'Try again')).toBeVisible();
+  expect(await ownAdverts(business)).toHaveLength(1);
+
+  await pay(page).fill('15');
+  await expect(button(page, 'Try again')).toBeHidden({ timeout: 5000 });
+  await button(page, 'Publish').click();
+  await expect(page.getByTestId('own-advert')).toContainText('15.00 €/h');
+  expect(await ownAdverts(business)).toMatchObject([{ state: 'live', payPerHour: 15 }]);
+});
+
+test('an old draft heads a list that is longer than a page', async ({ server, openApp }) => {
+  const business = await newBusiness(server);
+  await ok(business.post('/adverts', { title: 'Old idea' }));
+  for (let count = 0; count < 101; count++) await publishAdvert(business);
+  const page = await openApp(business, '/adverts');
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Drafts · 1', 'Live · 101']);
+  await expect(page.getByText('Old idea')).toBeInViewport();
 });

@@ -221,7 +221,7 @@ test('offline, her applications still open, and Withdraw is disabled', async ({ 
 
 test('a business reports, blocks and unblocks an applicant', async ({ server, openApp }) => {
   const { student, business, apply } = await setUp(server);
-  await ok(apply());
+  const { id } = await ok(apply());
   const page = await openApp(business, '/applicants');
   await page.getByTestId('application-card').click();
   await button(page, 'Report or block').click();
@@ -239,6 +239,9 @@ test('a business reports, blocks and unblocks an applicant', async ({ server, op
   await button(page, 'Report or block').click();
   await confirm(page, 'Block');
   await expect(page.getByText('No applicants yet')).toBeVisible();
+  await page.goto(`/app/hiring/${id}`);
+  await expect(page.getByText(/on hold/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /View CV|Shortlist/ })).toHaveCount(0);
   await page.goto('/app/blocked');
   await expect(page.getByText('Laia Puig')).toBeVisible();
   await checkScreen(page, 'blocked');

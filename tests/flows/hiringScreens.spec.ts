@@ -3,7 +3,7 @@ import { newBusiness, newStudent, ok, publishAdvert, test } from './support';
 import { checkScreens, checkStates, PHONES } from './support/screens';
 
 const STUDENT = 'Maria de les Mercès Castellarnau-Villavicencio i Puigdomènech';
-const BUSINESS = 'CooperativaGastronòmicaDelBarri de l’Antiga Esquerra de l’Eixample';
+const BUSINESS = 'Cooperativa Gastronòmica de l’Antiga Esquerra de l’Eixample';
 const TITLE = 'Barista i ajudant de cuina per als esmorzars de cap de setmana'.slice(0, 60);
 const QUESTIONS = [
   'Have you worked with an espresso machine before, and for how long?',
