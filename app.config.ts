@@ -12,7 +12,32 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: ID,
+    config: { usesNonExemptEncryption: false },
+    // Plain http only to a development server on the same network.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
+  locales: {
+    es: {
+      ios: {
+        NSCameraUsageDescription:
+          'Haz una foto de tu documento de identidad, tu justificante de estudios o tu negocio.',
+        NSPhotoLibraryUsageDescription:
+          'Elige una foto de tu documento de identidad, tu justificante de estudios o tu negocio.',
+        NSLocationWhenInUseUsageDescription: 'Sitúa la dirección de tu negocio en el mapa.',
+      },
+    },
+    ca: {
+      ios: {
+        NSCameraUsageDescription:
+          'Fes una foto del teu document d’identitat, del justificant d’estudis o del teu negoci.',
+        NSPhotoLibraryUsageDescription:
+          'Tria una foto del teu document d’identitat, del justificant d’estudis o del teu negoci.',
+        NSLocationWhenInUseUsageDescription: 'Situa l’adreça del teu negoci al mapa.',
+      },
+    },
+  },
   android: {
     package: ID,
     // The device holds cached applications and chats.
@@ -22,11 +47,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark.png',
       backgroundColor: FOREST,
     },
+    // WRITE_EXTERNAL_STORAGE stays: on Android 9 and before, the picker won't open the camera without it.
     blockedPermissions: [
+      'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
       'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
       'DOWNLOAD_WITHOUT_NOTIFICATION',
       'ACCESS_FINE_LOCATION',
     ].map((name) => `android.permission.${name}`),
