@@ -81,6 +81,7 @@ test('while the database is down calls get 503, and afterwards sockets catch up 
     assert.equal(reply.error.code, 'unavailable');
     for (const user of [student, business]) await refused(user.get('/threads'), 503, 'unavailable');
     await assert.rejects(connectDevice(t, student), { message: 'unavailable' });
+    assert.ok(hers.socket.connected && theirs.socket.connected);
   } finally {
     await postgres.start();
   }

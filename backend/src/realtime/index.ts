@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
+import type { Duplex } from 'node:stream';
 
 import { Server, type Socket } from 'socket.io';
 
@@ -8,6 +9,8 @@ import { type Claims, loadAccount, readAccessToken } from '../services/sessions'
 import { openClientEvents } from './clientEvents';
 import type { Signal, SocketOwner } from './events';
 import { openRelay } from './relay';
+
+const GOODBYE_MS = 1000;
 
 const claimsOn = (socket: Socket): Claims => socket.data;
 
@@ -71,10 +74,17 @@ export async function attachRealtime(httpServer: HttpServer, context: Context) {
     socket.onAny((name: unknown, ...args: unknown[]) => void clientEvents.answer(socket, userId, name, args));
   });
 
+  const webSockets = new Set<Duplex>();
+  httpServer.on('upgrade', (_req, connection) => {
+    webSockets.add(connection.once('close', () => webSockets.delete(connection)));
+  });
+
   return {
     async close() {
       await clientEvents.close();
       io.engine.close();
+      // A phone that has lost its signal never answers, and would hold up the shutdown for 30 seconds.
+      setTimeout(() => webSockets.forEach((connection) => connection.destroy()), GOODBYE_MS).unref();
       closed = true;
       await relay?.close();
     },

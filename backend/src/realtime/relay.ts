@@ -9,9 +9,17 @@ import type { Signal } from './events';
 import { BEAT_MS, watchForMissedEvents } from './missedEvents';
 
 const GATHER_MS = 25;
+const RELISTEN_MS = 150;
 const RELAY_EVENT = 'relay';
 
 type Handlers = { onSignal(signal: Signal): void; onMissed(): void };
+/** The adapter's private parts, which is why its version is pinned. `client` is set while it listens. */
+type PubSub = {
+  client?: pg.PoolClient;
+  publish(message: unknown): Promise<void>;
+  initClient(): Promise<void>;
+  scheduleReconnection(): void;
+};
 type Envelope = { from: string; number: number; last: boolean; signals: string };
 
 /**
@@ -37,16 +45,29 @@ export function openRelay(io: Server, { config, log }: Context, { onSignal, onMi
     client.once('end', () => setImmediate(() => held.has(client) && client.release(true)));
   });
   io.adapter(createAdapter(pool, { errorHandler: report }));
+  const pubSub = (io.of('/').adapter as unknown as { client: PubSub }).client;
+
   // One publication at a time keeps large events, which go through a table, in order with small ones.
-  const { client } = io.of('/').adapter as unknown as {
-    client: { publish(message: unknown): Promise<void> };
-  };
-  const publish = client.publish.bind(client);
+  const publish = pubSub.publish.bind(pubSub);
   let publishing = Promise.resolve();
-  client.publish = (message) => (publishing = publishing.then(() => publish(message)).catch(report));
+  pubSub.publish = (message) => (publishing = publishing.then(() => publish(message)).catch(report));
+
+  // The adapter itself would stay deaf for up to three seconds after the database is back.
+  let watch = watchForMissedEvents();
+  let retry: NodeJS.Timeout | undefined;
+  let relistening = Promise.resolve();
+  async function listenAgain() {
+    await pubSub.initClient();
+    if (!pubSub.client) return;
+    watch = watchForMissedEvents();
+    onMissed();
+  }
+  pubSub.scheduleReconnection = () => {
+    clearTimeout(retry);
+    retry = setTimeout(() => (relistening = listenAgain()), RELISTEN_MS);
+  };
 
   const from = randomUUID();
-  const watch = watchForMissedEvents();
   let number = 0;
   let waiting: Signal[] = [];
   let gathering: NodeJS.Timeout | undefined;
@@ -67,7 +88,8 @@ export function openRelay(io: Server, { config, log }: Context, { onSignal, onMi
 
   const beat = setInterval(() => {
     flush();
-    if (watch.sweep()) onMissed();
+    // A socket closed during an outage could not come back, and its phone would wait longer each try.
+    if (pubSub.client && watch.sweep()) onMissed();
   }, BEAT_MS);
 
   return {
@@ -77,6 +99,9 @@ export function openRelay(io: Server, { config, log }: Context, { onSignal, onMi
     },
     async close() {
       clearInterval(beat);
+      clearTimeout(retry);
+      pubSub.scheduleReconnection = () => {};
+      await relistening;
       flush(true);
       await publishing;
       await io.of('/').adapter.close();
