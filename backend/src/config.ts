@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import path from 'node:path';
 
 import { emailAddress, newPassword } from '../../domain/accountRules';
@@ -21,7 +22,18 @@ function address(input: unknown, protocols?: string[]) {
   return url;
 }
 
-const origin = (input: unknown) => address(input, ['http:', 'https:']).origin;
+/** The service can't live under a path, so one is refused and not dropped. */
+function origin(input: unknown) {
+  const url = address(input, ['http:', 'https:']);
+  if (url.href !== `${url.origin}/`) throw new Problem('invalid');
+  return url.origin;
+}
+
+function siteFolder(input: unknown) {
+  if (!fs.existsSync(path.join(String(input), 'index.html'))) throw new Problem('invalid');
+  return path.resolve(String(input));
+}
+
 const postgresUrl = (input: unknown) => address(input, ['postgres:', 'postgresql:']).href;
 const commaList =
   <T>(rule: Rule<T>): Rule<T[]> =>
@@ -43,18 +55,21 @@ export function readConfig(env: Record<string, string | undefined>) {
   // The source and its bundle both sit two folders below the package's root.
   const dist = path.resolve(import.meta.dirname, '../../dist');
   const config = {
-    host: env.HOST || '127.0.0.1',
+    host: env.HOST?.trim() || '127.0.0.1',
     port: setting('PORT', integer(0, 65535), 'a port number, up to 65535') ?? 3000,
     dataDir: path.resolve(env.DATA_DIR || 'data'),
     databaseUrl: setting('DATABASE_URL', postgresUrl, 'like postgres://user:password@host/database'),
-    webDir: path.resolve(env.WEB_DIR || path.join(dist, 'web')),
-    consoleDir: path.resolve(env.CONSOLE_DIR || path.join(dist, 'console')),
+    webDir: setting('WEB_DIR', siteFolder, 'a folder with an index.html') ?? path.join(dist, 'web'),
+    consoleDir:
+      setting('CONSOLE_DIR', siteFolder, 'a folder with an index.html') ?? path.join(dist, 'console'),
     reviewerEmail: setting('REVIEWER_EMAIL', emailAddress, 'an email address') ?? 'reviewer@example.com',
     reviewerPassword: setting('REVIEWER_PASSWORD', newPassword, '8 to 200 characters long'),
     rateLimitFactor: setting('RATE_LIMIT_FACTOR', positive, 'a number above 0') ?? 1,
-    publicUrl: setting('PUBLIC_URL', origin, 'like https://jobs.example.com'),
+    publicUrl: setting('PUBLIC_URL', origin, 'like https://jobs.example.com, with no path'),
     trustedProxies: setting('TRUST_PROXY', integer(0, 10), 'the number of proxies in front, 0 to 10') ?? 0,
-    corsOrigins: setting('CORS_ORIGINS', commaList(origin), 'http(s) origins, separated by commas') ?? [],
+    corsOrigins:
+      setting('CORS_ORIGINS', commaList(origin), 'origins like https://example.com, separated by commas') ??
+      [],
     authRedirects: setting(
       'AUTH_REDIRECTS',
       commaList((input) => address(input).href),

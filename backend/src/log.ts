@@ -9,4 +9,8 @@ const err = (error: Error & { code?: string }) => ({
   stack: error.stack,
 });
 
-export const openLog = (config: Config) => pino({ level: config.logLevel, serializers: { err } });
+// A line that can't be written, as to a full disk, is dropped. Pino's own stream would end the process.
+process.stdout.on('error', () => {});
+
+export const openLog = (config: Config) =>
+  pino({ level: config.logLevel, serializers: { err } }, process.stdout);

@@ -5,7 +5,8 @@ import { serve } from './cli/serve';
 import { isTask, type TaskRequest, tasks } from './cli/tasks';
 import { readConfig, urlOf } from './config';
 import { OperatorError } from './operatorError';
-import { openContext } from './server';
+import { openContext, openStores } from './server';
+import { checkHoldsData } from './storage/dataFolder';
 
 const USAGE = `Usage: student-part-time-job [command]
 
@@ -20,8 +21,14 @@ async function runTask(request: TaskRequest) {
   const config = readConfig(process.env);
   const answer = config.databaseUrl ? null : await askRunningServer(config, request);
   if (answer !== null) return answer;
-  const { context, close } = await openContext(config);
-  return tasks[request.task](context, request.argument, urlOf(config)).finally(close);
+  const { task, argument } = request;
+  if (task !== 'restore') await checkHoldsData(config);
+  if (task === 'reset-password') {
+    const { context, close } = await openContext(config);
+    return tasks[task](context, argument, urlOf(config)).finally(close);
+  }
+  const { stores, close } = await openStores(config);
+  return tasks[task](stores, argument).finally(close);
 }
 
 async function main([command, argument, ...extra]: string[]) {

@@ -7,6 +7,7 @@ import { createApp } from './app';
 import { type Config, urlOf } from './config';
 import type { Context } from './context';
 import { connectDatabase } from './db/connection';
+import { migrate } from './db/migrate';
 import { openLog } from './log';
 import { OperatorError } from './operatorError';
 import { attachRealtime } from './realtime';
@@ -18,15 +19,24 @@ import { openDiskStore } from './storage/fileStore';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 
-/** Everything that services need, without listening. */
-export async function openContext(config: Config) {
+/** The database and the files as they are, with no migration run. */
+export async function openStores(config: Config) {
   await prepareDataFolder(config.dataDir);
   const log = openLog(config);
   const files = await openDiskStore(path.join(config.dataDir, 'files'));
   const signingKey = await loadSigningKey(config.dataDir);
   const { close, ...database } = await connectDatabase(config, log);
-  const search = await openSearch(database.db);
-  const context: Context = { ...database, config, log, files, signingKey, search, events: createEvents() };
+  return { stores: { ...database, config, log, files, signingKey }, close };
+}
+
+/** Everything that services need, without listening. */
+export async function openContext(config: Config) {
+  const { stores, close } = await openStores(config);
+  await migrate(stores.db).catch(async (error) => {
+    await close();
+    throw error;
+  });
+  const context: Context = { ...stores, search: await openSearch(stores.db), events: createEvents() };
   return { context, close };
 }
 

@@ -13,12 +13,12 @@ import {
   newStudent,
   ok,
   PASSWORD,
-  REVIEWER,
   runCommand,
   samplePdf,
   signIn,
   spawnServer,
 } from './support';
+import { connectDevice } from './support/hiring';
 
 // The source is always embedded, so with TEST_DATABASE_URL the restore is also the move to PostgreSQL.
 let source, target, scratch, server, restored;
@@ -70,7 +70,7 @@ test('a backup of a running server restores to the same service', async () => {
   const folder = path.join(scratch, 'backup');
   await succeeds(source.env, 'backup', folder);
   await fails(/not empty/, source.env, 'backup', folder);
-  await fails(/already has accounts/, source.env, 'restore', folder);
+  await fails(/already in use/, source.env, 'restore', folder);
   await fails(/not a complete backup/, source.env, 'restore', scratch);
   await succeeds(target.env, 'restore', folder);
 
@@ -98,18 +98,41 @@ test('a backup of a running server restores to the same service', async () => {
 
 test('a mistake on the command line is explained without a stack trace', async () => {
   await fails(/No account has the email/, source.env, 'reset-password', 'nobody@example.com');
+  const elsewhere = { ...source.env, DATA_DIR: path.join(scratch, 'typo') };
+  await fails(/Check DATA_DIR and DATABASE_URL/, elsewhere, 'backup', path.join(scratch, 'of nothing'));
+  assert.ok(!fs.existsSync(elsewhere.DATA_DIR));
   await fails(/PORT must be/, { PORT: 'eighty' });
   await fails(/Usage/, {}, 'bakup');
 });
 
-test('SIGTERM lets a request in flight finish, then exits cleanly', async () => {
-  const headers = { 'content-type': 'application/json', expect: '100-continue' };
-  const call = request(`${server.url}/auth/login`, { method: 'POST', headers });
-  await once(call, 'continue');
+test('SIGTERM lets an upload finish, and waits for no phone that has gone silent', async (t) => {
+  const student = await newStudent(server);
+  const { socket } = await connectDevice(t, student);
+  const closed = new Promise((resolve) => socket.once('disconnect', resolve));
+  const upgrade = { connection: 'upgrade', upgrade: 'websocket', 'sec-websocket-version': 13 };
+  const handshake = request(`${server.url}/socket.io/?EIO=4&transport=websocket`, {
+    headers: { ...upgrade, 'sec-websocket-key': Buffer.alloc(16).toString('base64') },
+  });
+  const [, silent] = await once(handshake.end(), 'upgrade');
+  const cutOff = once(silent.resume(), 'close');
+
+  const form = new FormData();
+  form.set('kind', 'cv');
+  form.set('file', new Blob([samplePdf()]), 'cv.pdf');
+  const encoded = new Response(form);
+  const headers = {
+    authorization: `Bearer ${student.accessToken}`,
+    'content-type': encoded.headers.get('content-type'),
+    expect: '100-continue',
+  };
+  const upload = request(`${server.url}/files`, { method: 'POST', headers });
+  await once(upload, 'continue');
+
   const stopped = server.stop();
-  while (await fetch(`${server.url}/health`).then(Boolean, () => false));
-  const [reply] = await once(call.end(JSON.stringify(REVIEWER)), 'response');
-  assert.equal(reply.resume().statusCode, 200);
+  // The upload has ten seconds, so it succeeds only if the silent socket is cut off before that.
+  await Promise.all([closed, cutOff]);
+  const [reply] = await once(upload.end(Buffer.from(await encoded.arrayBuffer())), 'response');
+  assert.equal(reply.resume().statusCode, 201);
   assert.equal((await stopped).code, 0);
   assert.ok(!fs.existsSync(path.join(source.env.DATA_DIR, 'database.lock')));
 });

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
@@ -8,6 +9,7 @@ import { sql } from 'kysely';
 import { embeddedHousekeeping } from '../src/jobs/schedule';
 import { recordAudit } from '../src/services/audit';
 import { freshData, newUser, ok, runCommand, signIn, spawnServer, startTestServer } from './support';
+import { eventually } from './support/hiring';
 
 test('every commit is synced to disk, reads are not, and housekeeping runs', async (t) => {
   const { context, close } = await startTestServer();
@@ -46,8 +48,39 @@ test('a second process is refused, and a killed one loses nothing', async (t) =>
   assert.equal((await ok((await signIn(server, user)).get('/me'))).user.role, 'student');
 });
 
+test('on a nearly full disk writes are refused and reads go on, until there is room again', async (t) => {
+  const server = await startTestServer({ LOG_LEVEL: 'silent' });
+  t.after(server.close);
+  const user = await newUser(server, 'student');
+  const write = () => user.put('/me/push-token', { pushToken: 'token' });
+
+  const statfs = t.mock.method(fs.promises, 'statfs', async () => ({ bavail: 0, bsize: 4096 }));
+  await eventually(async () => (await write()).status === 507);
+  for (const address of ['/health', '/me', '/adverts']) await ok(user.get(address));
+  for (const job of embeddedHousekeeping) assert.equal(await job.run(server.context), false);
+
+  statfs.mock.restore();
+  await eventually(async () => (await write()).status === 200);
+});
+
 test(
-  'a full disk gives an error, and loses nothing that was acknowledged',
+  'a log that can take no more lines does not end the process',
+  { skip: !fs.existsSync('/dev/full') },
+  () => {
+    const script = `const log = require('./backend/src/log').openLog({ logLevel: 'info' });
+    log.info('one');
+    setTimeout(() => log.info('two'));`;
+    const stdio = ['ignore', fs.openSync('/dev/full', 'w'), 'inherit'];
+    const { status } = spawnSync(process.execPath, ['--import', 'tsx', '-e', script], {
+      stdio,
+      timeout: 60_000,
+    });
+    assert.equal(status, 0);
+  },
+);
+
+test(
+  'a disk that fills without warning gives an error, and loses nothing that was acknowledged',
   { timeout: 120_000 },
   async (t) => {
     const { env, discard } = await freshData();

@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 
 import { readConfig } from '../src/config';
 import { inTransaction } from '../src/db/transaction';
+import { prepareDataFolder } from '../src/storage/dataFolder';
 import { newUser, ok, PASSWORD, refused, samplePdf, startTestServer } from './support';
 
 let server, api, site;
@@ -38,6 +39,8 @@ test('wrong settings are all named at once, without their values', () => {
     DATABASE_URL: 'mysql://u:secret@h/d',
     TRUST_PROXY: 'true',
     CORS_ORIGINS: '*',
+    PUBLIC_URL: 'https://example.com/jobs',
+    WEB_DIR: 'no such folder',
   };
   assert.throws(
     () => readConfig(env),
@@ -49,7 +52,20 @@ test('wrong settings are all named at once, without their values', () => {
 test('the defaults listen on loopback, trust no proxy and allow no other origin', () => {
   const { host, trustedProxies, corsOrigins } = readConfig({});
   assert.deepEqual([host, trustedProxies, corsOrigins], ['127.0.0.1', 0, []]);
-  assert.equal(fs.statSync(server.env.DATA_DIR).mode & 0o077, 0);
+});
+
+test('DATA_DIR is made owner-only, unless it holds other things too', async () => {
+  const [own, shared] = [path.join(site, 'data'), path.join(site, 'assets')];
+  fs.mkdirSync(own);
+  for (const folder of [own, shared]) {
+    fs.chmodSync(folder, 0o755);
+    await prepareDataFolder(folder);
+  }
+  const mode = (entry) => fs.statSync(entry).mode & 0o777;
+  assert.deepEqual([mode(own), mode(shared)], [0o700, 0o755]);
+  for (const name of ['files', 'signing.key'])
+    assert.equal(mode(path.join(server.env.DATA_DIR, name)) & 0o077, 0);
+  await assert.rejects(prepareDataFolder(path.join(site, 'index.html')), /DATA_DIR must be a folder/);
 });
 
 test('only a listed origin is allowed across origins', async () => {

@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { OperatorError } from '../operatorError';
-import { restoreBackup, writeBackup } from '../services/backups';
+import { restoreBackup, type Stores, writeBackup } from '../services/backups';
 import { issueResetCode } from '../services/oneTimeCodes';
 
 /** The operator's commands. Each takes one argument, and returns what to print. */
@@ -10,12 +10,13 @@ export const tasks = {
     if (!code) throw new OperatorError(`No account has the email ${email}.`);
     return `This link works once, for 24 hours:\n${context.config.publicUrl ?? ownUrl}/auth/reset?code=${code}`;
   },
-  async backup(context: Context, folder: string) {
-    await writeBackup(context, folder);
-    return `Backed up to ${folder}`;
+  async backup(stores: Stores, folder: string) {
+    const { missingFiles } = await writeBackup(stores, folder);
+    if (missingFiles === 0) return `Backed up to ${folder}`;
+    throw new OperatorError(`Backed up to ${folder}, but DATA_DIR lacks ${missingFiles} of the uploads.`);
   },
-  async restore(context: Context, folder: string) {
-    await restoreBackup(context, folder);
+  async restore(stores: Stores, folder: string) {
+    await restoreBackup(stores, folder);
     return `Restored from ${folder}`;
   },
 };

@@ -4,7 +4,6 @@ import type { Logger } from 'pino';
 
 import type { Config } from '../config';
 import { OperatorError } from '../operatorError';
-import { migrate } from './migrate';
 import type { Database, Db } from './tables';
 
 // Counts and counters stay far below 2^53.
@@ -26,7 +25,13 @@ export type Connection = {
 };
 
 async function openPostgres(connectionString: string, log: Logger): Promise<Engine> {
-  const pool = new pg.Pool({ connectionString, max: 10, connectionTimeoutMillis: 10_000, keepAlive: true });
+  const pool = new pg.Pool({
+    connectionString,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   // A client that loses its connection with no listener takes the process down, in use or idle.
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
   pool.on('error', () => {});
@@ -48,9 +53,5 @@ export async function connectDatabase(config: Config, log: Logger): Promise<Conn
     await db.destroy();
     await release?.();
   }
-  await migrate(db).catch(async (error) => {
-    await close();
-    throw error;
-  });
   return { db, runPrepared, sharedPool: config.databaseUrl ? pool : null, close };
 }

@@ -1,14 +1,21 @@
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
+import { hasRoomFor } from '../storage/diskSpace';
 import { cleanUp } from './cleanUp';
 
 type Job = { name: string; everyMinutes: number; atStart?: boolean; run(context: Context): Promise<unknown> };
 
+/** On a full disk, a checkpoint would stop the database. */
+const whenThereIsRoom =
+  (statement: string) =>
+  async ({ db, config }: Context) =>
+    (await hasRoomFor('database', config.dataDir)) && sql.raw(statement).execute(db);
+
 /** What a PostgreSQL server's background processes do by themselves, and the embedded one has none for. */
 export const embeddedHousekeeping: Job[] = [
-  { name: 'checkpoint', everyMinutes: 1, run: ({ db }) => sql`checkpoint`.execute(db) },
-  { name: 'vacuum', everyMinutes: 15, run: ({ db }) => sql`vacuum (analyze)`.execute(db) },
+  { name: 'checkpoint', everyMinutes: 1, run: whenThereIsRoom('checkpoint') },
+  { name: 'vacuum', everyMinutes: 15, run: whenThereIsRoom('vacuum (analyze)') },
 ];
 
 /** Runs the jobs one at a time. The returned function stops them, and waits for the one in progress. */

@@ -58,7 +58,7 @@ export function openClientEvents(context: Context) {
       if (!handler) throw new Problem('invalid');
       return { ok: true, ...(await handler(payload, userId, socket)) };
     } catch (error) {
-      const problem = toProblem(error, context.log);
+      const problem = toProblem(error, context.log, handlers.has(name) ? String(name) : undefined);
       const body = problemBody(problem);
       return { ok: false, error: problemStatus[problem.code] === 400 ? { ...body, code: 'invalid' } : body };
     }

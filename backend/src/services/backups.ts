@@ -2,12 +2,16 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Context } from '../context';
-import { migrations } from '../db/migrations';
+import { currentSchema, migrate, SCHEMAS } from '../db/migrate';
 import { readSnapshot, type SnapshotPart, writeSnapshot } from '../db/snapshot';
+import type { Db } from '../db/tables';
 import { OperatorError } from '../operatorError';
-import { type FileStore, nullIfMissing, openDiskStore } from '../storage/fileStore';
+import { nullIfMissing, openDiskStore } from '../storage/fileStore';
 
-const schema = Object.keys(migrations).at(-1);
+/** The database here may have the schema of any release. */
+export type Stores = Pick<Context, 'db' | 'files'>;
+
+type Manifest = { schema: string; createdAt: Date; rowBytes: number; fileCount?: number };
 
 const layout = (folder: string) => ({
   rows: path.join(folder, 'database.jsonl'),
@@ -16,16 +20,7 @@ const layout = (folder: string) => ({
   manifest: path.join(folder, 'manifest.json'),
 });
 
-const fileKeys = async ({ db }: Pick<Context, 'db'>) =>
-  (await db.selectFrom('files').select('key').execute()).map(({ key }) => key);
-
-/** Leaves out a file that was erased since its key was read. */
-async function copyFiles(keys: Iterable<string>, from: FileStore, to: FileStore) {
-  for (const key of keys) {
-    const bytes = await from.get(key);
-    if (bytes) await to.put(key, bytes);
-  }
-}
+const listFiles = (db: Db) => db.selectFrom('files').select(['key', 'size']).execute();
 
 async function* toLines(parts: AsyncIterable<SnapshotPart>) {
   for await (const part of parts) yield `${JSON.stringify(part)}\n`;
@@ -35,53 +30,95 @@ async function* readParts(file: string): AsyncGenerator<SnapshotPart> {
   for await (const line of (await fs.open(file)).readLines()) yield JSON.parse(line);
 }
 
-export async function writeBackup(context: Context, folder: string) {
+async function fillBackup({ db, files }: Stores, paths: ReturnType<typeof layout>) {
+  const store = await openDiskStore(paths.files);
+  const wasFound = new Map<string, boolean>();
+
+  /** Copies the files that have not been looked for yet. False if one of them has gone. */
+  async function copyNewFiles(keys: string[]) {
+    const fresh = keys.filter((key) => !wasFound.has(key));
+    for (const key of fresh) {
+      const bytes = await files.get(key);
+      if (bytes) await store.put(key, bytes);
+      wasFound.set(key, bytes !== null);
+    }
+    return fresh.every((key) => wasFound.get(key));
+  }
+
+  /** Null when a file of this snapshot was erased before it could be copied. */
+  async function takeSnapshot(snapshot: Db) {
+    const keys = (await listFiles(snapshot)).map(({ key }) => key);
+    if (!(await copyNewFiles(keys))) return null;
+    await fs.writeFile(paths.rows, toLines(readSnapshot(snapshot)), { mode: 0o600, flush: true });
+    return { keys: new Set(keys), schema: await currentSchema(snapshot) };
+  }
+
+  // The slow copy comes before the snapshot, which holds up every request on the embedded database.
+  await copyNewFiles((await listFiles(db)).map(({ key }) => key));
+  let taken = null;
+  while (!taken) taken = await db.transaction().setIsolationLevel('repeatable read').execute(takeSnapshot);
+  const { keys, schema } = taken;
+  for (const key of wasFound.keys()) if (!keys.has(key)) await store.remove(key);
+
+  const fileCount = [...keys].filter((key) => wasFound.get(key)).length;
+  const manifest = { schema, createdAt: new Date(), rowBytes: (await fs.stat(paths.rows)).size, fileCount };
+  await fs.writeFile(paths.manifest, JSON.stringify(manifest), { mode: 0o600, flush: true });
+  return { missingFiles: keys.size - fileCount };
+}
+
+export async function writeBackup(stores: Stores, folder: string) {
+  if (!(await currentSchema(stores.db))) {
+    throw new OperatorError('This database is empty. Check DATA_DIR and DATABASE_URL.');
+  }
   if ((await fs.readdir(folder).catch(nullIfMissing))?.length) {
     throw new OperatorError(`${folder} is not empty. Name a new folder for the backup.`);
   }
   const paths = layout(folder);
-  const store = await openDiskStore(paths.files);
-
-  // The slow copy comes before the snapshot, so that only what changed meanwhile is left for after it.
-  const copied = new Set(await fileKeys(context));
-  await copyFiles(copied, context.files, store);
-  const keys = await context.db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async (db) => {
-      const rows = await fs.open(paths.rows, 'w', 0o600);
-      try {
-        await fs.writeFile(rows, toLines(readSnapshot(db)));
-        await rows.sync();
-      } finally {
-        await rows.close();
-      }
-      return fileKeys({ db });
-    });
-  const added = keys.filter((key) => !copied.delete(key));
-  await copyFiles(added, context.files, store);
-  for (const erased of copied) await store.remove(erased);
-
-  const manifest = { schema, createdAt: new Date(), rowBytes: (await fs.stat(paths.rows)).size };
-  await fs.writeFile(paths.manifest, JSON.stringify(manifest), { flush: true });
+  try {
+    return await fillBackup(stores, paths);
+  } catch (error) {
+    // Half a backup is of no use, and holds identity documents.
+    for (const part of Object.values(paths)) await fs.rm(part, { recursive: true, force: true });
+    throw error;
+  }
 }
 
-export async function restoreBackup(context: Context, folder: string) {
+async function checkIsNew(db: Db, schema: string) {
+  const current = await currentSchema(db);
+  if (
+    current &&
+    (current > schema || (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()))
+  ) {
+    throw new OperatorError('This database is already in use. Restore into a new DATA_DIR or database.');
+  }
+}
+
+/** Loads the rows into the tables of the release that made them, then upgrades those as a start would. */
+export async function restoreBackup({ db, files }: Stores, folder: string) {
   const paths = layout(folder);
-  const manifest = JSON.parse((await fs.readFile(paths.manifest, 'utf8').catch(nullIfMissing)) ?? 'null');
+  const incomplete = new OperatorError(`${folder} is not a complete backup.`);
+  const manifest: Manifest | null = await fs
+    .readFile(paths.manifest, 'utf8')
+    .then((json) => JSON.parse(json || 'null'), nullIfMissing);
   const rows = await fs.stat(paths.rows).catch(nullIfMissing);
-  const files = await fs.readdir(paths.files).catch(nullIfMissing);
-  if (!manifest || !files || rows?.size !== manifest.rowBytes) {
-    throw new OperatorError(`${folder} is not a complete backup.`);
+  const names = await fs.readdir(paths.files).catch(nullIfMissing);
+  if (!manifest || !names || rows?.size !== manifest.rowBytes || names.length < (manifest.fileCount ?? 0)) {
+    throw incomplete;
   }
-  if (manifest.schema !== schema) {
-    throw new OperatorError('Another version made this backup. Restore it with that version, then upgrade.');
+  if (!SCHEMAS.includes(manifest.schema)) {
+    throw new OperatorError('A later version made this backup. Install that version to restore it.');
   }
-  await context.db.transaction().execute(async (db) => {
-    if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
-      throw new OperatorError('This database already has accounts. Restore into a new DATA_DIR or database.');
+
+  await checkIsNew(db, manifest.schema);
+  await migrate(db, manifest.schema);
+  const store = await openDiskStore(paths.files);
+  await db.transaction().execute(async (transaction) => {
+    await writeSnapshot(transaction, readParts(paths.rows));
+    for (const { key, size } of await listFiles(transaction)) {
+      const bytes = await store.get(key);
+      if (bytes && bytes.length !== size) throw incomplete;
+      if (bytes) await files.put(key, bytes);
     }
-    await writeSnapshot(db, readParts(paths.rows));
-    await copyFiles(await fileKeys({ db }), await openDiskStore(paths.files), context.files);
   });
+  await migrate(db);
 }

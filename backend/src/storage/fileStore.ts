@@ -1,8 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-/** Uploads stop short of a full disk, which leaves the database room to go on. */
-const RESERVED_BYTES = 128 * 2 ** 20;
+import { hasRoomFor } from './diskSpace';
 
 export type FileStore = {
   /** Resolves once the bytes would survive a power cut. */
@@ -24,9 +23,9 @@ export async function openDiskStore(folder: string): Promise<FileStore> {
   return {
     remove,
     async put(key, bytes) {
-      const { bavail, bsize } = await fs.statfs(folder);
-      if (bavail * bsize < RESERVED_BYTES) {
-        throw Object.assign(new Error(`The disk that holds ${folder} is full.`), { code: 'ENOSPC' });
+      if (!(await hasRoomFor('uploads', folder))) {
+        const error = new Error(`The disk that holds ${folder} is nearly full.`);
+        throw Object.assign(error, { code: 'ENOSPC', syscall: 'statfs' });
       }
       try {
         await fs.writeFile(pathOf(key), bytes, { mode: 0o600, flush: true });
