@@ -2,7 +2,7 @@ import { neighbourhoodCode } from './areas';
 import { JOB_TYPES } from './jobTypes';
 import { limits } from './limits';
 import { Problem } from './problem';
-import { nullable, objectOf, oneOf, optional, type Rule, text } from './rules';
+import { nullable, objectOf, oneOf, optional, type Rule, text, withoutInvisibles } from './rules';
 import { taxId } from './taxId';
 import { availabilityGrid } from './weekRules';
 
@@ -10,7 +10,15 @@ const shortText = text(limits.shortText);
 
 export const emailAddress: Rule<string> = (input) => {
   const email = text(limits.email)(input).toLowerCase();
+  if (withoutInvisibles(email) !== email) throw new Problem('bad_character');
   if (!/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(email)) throw new Problem('bad_email');
+  return email;
+};
+
+/** No mail ever confirms an address, so a stray comma or bracket would lock its owner out at the next sign-in. */
+const newEmailAddress: Rule<string> = (input) => {
+  const email = emailAddress(input);
+  if (/[,;:<>()[\]"\\\p{Cc}]|\.[.@]|^\.|[^\p{L}\p{M}\d]$/u.test(email)) throw new Problem('bad_email');
   return email;
 };
 
@@ -35,7 +43,7 @@ export const newPassword: Rule<string> = (input) => {
 };
 
 export const signInRules = { email: emailAddress, password: typedPassword };
-export const signUpRules = { email: emailAddress, password: newPassword };
+export const signUpRules = { email: newEmailAddress, password: newPassword };
 export const passwordChangeRules = { password: typedPassword, newPassword };
 
 export const studentDetailRules = {

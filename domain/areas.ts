@@ -22,14 +22,27 @@ export const neighbourhoodsIn = (area: string) =>
 const otherNames: Record<string, string[]> = {
   d01: ['Ciudad Vieja'],
   d02: ['Ensanche'],
+  d05: ['San Gervasio'],
+  d09: ['San Andrés'],
+  d10: ['San Martín'],
   n02: ['Barrio Gótico', 'Gothic Quarter'],
   n04: ['El Born', 'El Borne'],
+  n07: ['Eixample Derecha', 'Ensanche Derecha'],
+  n08: ['Eixample Izquierda', 'Ensanche Izquierda'],
+  n09: ['Eixample Izquierda', 'Ensanche Izquierda'],
   n11: ['Pueblo Seco'],
   n67: ['Villa Olímpica'],
   n68: ['Pueblo Nuevo'],
 };
 
-const ARTICLES = new Set([
+const ABBREVIATIONS = new Map([
+  ['st', 'sant'],
+  ['sta', 'santa'],
+]);
+
+const FILLER_WORDS = new Set([
+  'barri',
+  'barrio',
   'el',
   'els',
   'la',
@@ -52,11 +65,11 @@ const foldedWords = (name: string) =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .split(/[^a-z0-9]+/)
+    .split(/[^\p{L}\d]+/u)
     .filter(Boolean);
 
 function matches({ code, name }: District, typed: string[]): boolean {
-  const meaningful = typed.filter((word) => !ARTICLES.has(word));
+  const meaningful = typed.filter((word) => !FILLER_WORDS.has(word));
   const wanted = meaningful.length > 0 ? meaningful : typed;
   // Joined, so that "poblesec" and "poble nou" find "Poble-sec" and "Poblenou".
   return [name, ...(otherNames[code] ?? [])].some((candidate) => {
@@ -69,7 +82,7 @@ export type AreaGroup = { district: District; neighbourhoods: Neighbourhood[] };
 
 /** Ignores accents, case, hyphens and articles. A district that matches brings all of its neighbourhoods. */
 export function searchAreas(query: string): AreaGroup[] {
-  const typed = foldedWords(query);
+  const typed = foldedWords(query).map((word) => ABBREVIATIONS.get(word) ?? word);
   return DISTRICTS.map((district) => ({
     district,
     neighbourhoods: neighbourhoodsIn(district.code).filter(

@@ -9,7 +9,12 @@ export const cleanText = (text: string) => text.replace(/\r\n/g, '\n').trim().no
 
 export const textLength = (text: string) => Array.from(cleanText(text)).length;
 
-const isBlank = (input: unknown) => input == null || (typeof input === 'string' && input.trim() === '');
+/** Drops the marks that copying from a contact card, a chat or a PDF leaves in a code or a number. */
+export const withoutInvisibles = (text: string) => text.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
+const isBlank = (input: unknown) => input == null || (typeof input === 'string' && !VISIBLE.test(input));
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;

@@ -219,3 +219,12 @@ test('notifications are read by id or by application, and only by their owner', 
   assert.equal((await ok(own.student.get(`/notifications?cursor=${nextCursor}`))).items.length, 1);
   await refused(own.student.post('/notifications/read', {}), 400, 'required', 'ids');
 });
+
+test('the questions that she saw are judged at their rank, whatever they hold', async () => {
+  const { student, business } = await newPair(server);
+  const form = { advertId: (await postJob(business)).id, answers: [], questions: ['', 2, 3, 4, 5, 6] };
+  const waiting = await newStudent(server, { verified: false });
+  await refused(waiting.post('/applications', form), 403, 'not_verified');
+  await refused(student.post('/applications', form), 409, 'advert_changed');
+  await refused(student.post('/applications', { ...form, questions: 'Why?' }), 400, 'invalid', 'questions');
+});

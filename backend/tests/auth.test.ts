@@ -216,3 +216,20 @@ test('the sign-in page speaks the app’s language, and keeps what was typed as 
   assert.match(page, /lang="ca".*Inicia la sessió.*role="alert"/s);
   assert.match(page, /value="&#34;&#62;&#60;b&#62;@example.com"/);
 });
+
+test('no sign-in that races with a password change outlives it', async () => {
+  const user = await newUser(server);
+  const { email, password } = user;
+  let changing = true;
+  const tokens = [];
+  async function keepSigningIn() {
+    while (changing)
+      tokens.push((await server.anonymous.post('/auth/login', { email, password })).body.accessToken);
+  }
+  const racers = [keepSigningIn(), keepSigningIn(), keepSigningIn()];
+  await ok(user.put('/me/password', { password, newPassword: 'something else entirely' })).finally(
+    () => (changing = false),
+  );
+  await Promise.all(racers);
+  for (const token of tokens) await refused(apiClient(server.url, token).get('/me'), 401, 'unauthenticated');
+});

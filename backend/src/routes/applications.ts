@@ -2,7 +2,7 @@ import { Router } from 'express';
 
 import { appointmentRules } from '../../../domain/hiringRules';
 import { limits } from '../../../domain/limits';
-import { listOf, oneOf, optional, repeatable, type Rule, text } from '../../../domain/rules';
+import { oneOf, optional, repeatable, type Rule, text } from '../../../domain/rules';
 import { ROLES, STATUSES } from '../../../domain/statuses';
 import type { Context } from '../context';
 import { recordId } from '../db/ids';
@@ -18,7 +18,7 @@ const checkedLater: Rule<unknown> = (input) => input;
 
 const applyRules = {
   advertId: text(limits.shortText),
-  questions: optional(listOf(text(limits.shortText), limits.questions)),
+  questions: checkedLater,
   answers: checkedLater,
 };
 const listRules = {

@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { jsonBody } from '../middleware/baseApp';
 import { anonymousLimit, failedSignInLimit, signUpLimit } from '../middleware/rateLimits';
 import { validate } from '../middleware/validate';
-import { addAccount, checkCredentials } from '../services/accounts';
+import { addAccount, withCredentials } from '../services/accounts';
 import { redeemSignInCode } from '../services/oneTimeCodes';
 import { endSession, refreshSession, startSession } from '../services/sessions';
 import { authPageRoutes } from './authPages';
@@ -32,14 +32,16 @@ export function authRoutes(context: Context) {
     res.status(201).json(await startSession(context, user));
   });
 
-  async function identify(body?: { code?: unknown }) {
-    if (body?.code === undefined) return checkCredentials(context, await validate(body, signInRules));
+  async function signIn(body?: { code?: unknown }) {
+    if (body?.code === undefined) {
+      return withCredentials(context, await validate(body, signInRules), startSession);
+    }
     const { code, codeVerifier } = await validate(body, { code: secret, codeVerifier: secret });
-    return redeemSignInCode(context, code, codeVerifier);
+    return startSession(context, await redeemSignInCode(context, code, codeVerifier));
   }
 
   router.post('/auth/login', guards.signIn, async (req, res) => {
-    res.json(await startSession(context, await identify(req.body)));
+    res.json(await signIn(req.body));
   });
 
   router.post('/auth/refresh', async (req, res) => {

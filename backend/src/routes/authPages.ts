@@ -17,7 +17,7 @@ import {
   sendSignInPage,
   wantsToRegister,
 } from '../pages/accountPages';
-import { addAccount, checkCredentials } from '../services/accounts';
+import { addAccount, withCredentials } from '../services/accounts';
 import { issueCode, redeemResetCode } from '../services/oneTimeCodes';
 
 const formBody = express.urlencoded({ limit: '10kb' });
@@ -46,12 +46,14 @@ export function authPageRoutes(context: Context, guards: Record<'signUp' | 'sign
     (wantsToRegister(req) ? guards.signUp : guards.signIn)(req, res, next);
 
   async function returnToApp(req: Request, res: Response) {
-    const user = wantsToRegister(req)
-      ? await addAccount(context, await validate(req.body, signUpRules))
-      : await checkCredentials(context, await validate(req.body, signInRules));
     const { redirect_uri, code_challenge, state } = req.query;
+    const codeFor = (within: Context, user: { id: string }) =>
+      issueCode(within, 'sign_in', user.id, String(code_challenge));
+    const code = wantsToRegister(req)
+      ? await codeFor(context, await addAccount(context, await validate(req.body, signUpRules)))
+      : await withCredentials(context, await validate(req.body, signInRules), codeFor);
     const target = new URL(String(redirect_uri));
-    target.searchParams.set('code', await issueCode(context, 'sign_in', user.id, String(code_challenge)));
+    target.searchParams.set('code', code);
     if (typeof state === 'string') target.searchParams.set('state', state);
     res.redirect(303, target.href);
   }

@@ -23,15 +23,23 @@ export async function addAccount(
   return { id: row.id, email, role } satisfies User;
 }
 
-export async function checkCredentials({ db }: Context, { email, password }: Credentials): Promise<User> {
-  const row = await db
-    .selectFrom('users')
-    .select(['id', 'role', 'password_hash', 'suspended_at'])
-    .where('email', '=', email)
-    .executeTakeFirst();
-  if (!(await passwordMatches(row?.password_hash, password)) || !row) throw new Problem('bad_credentials');
-  if (row.suspended_at) throw new Problem('suspended');
-  return { id: row.id, email, role: row.role };
+/** Runs `grant` for the owner of these credentials. */
+export async function withCredentials<T>(
+  context: Context,
+  { email, password }: Credentials,
+  grant: (tx: Tx, user: User) => Promise<T>,
+) {
+  const account = ({ db }: Context) =>
+    db.selectFrom('users').select(['id', 'role', 'password_hash', 'suspended_at']).where('email', '=', email);
+  const hash = (await account(context).executeTakeFirst())?.password_hash;
+  if (!(await passwordMatches(hash, password))) throw new Problem('bad_credentials');
+  return inTransaction(context, async (tx) => {
+    // Hashing is slow. A new password or a suspension that came meanwhile must not leave this sign-in alive.
+    const row = await account(tx).forShare().executeTakeFirst();
+    if (!row || row.password_hash !== hash) throw new Problem('bad_credentials');
+    if (row.suspended_at) throw new Problem('suspended');
+    return grant(tx, { id: row.id, email, role: row.role });
+  });
 }
 
 /** Makes one user's writes take turns, and refuses one that lost a race with the account's deletion. */

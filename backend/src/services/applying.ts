@@ -14,7 +14,7 @@ import { alreadyApplied } from './hiringSql';
 import { storeNotification } from './notifications';
 import { lockBusiness } from './standing';
 
-type Form = { advertId: string; answers: unknown; questions?: string[] };
+type Form = { advertId: string; answers: unknown; questions: unknown };
 
 async function lockAdvert(tx: Tx, advertId: string) {
   const missing = () => new Problem('not_found');
@@ -52,8 +52,9 @@ export const applyToAdvert = (context: Context, studentId: string, form: Form) =
     if (advert.state !== 'live' || business.verification !== 'verified' || business.restricted) {
       throw new Problem('advert_closed');
     }
-    if (form.questions && !isDeepStrictEqual(form.questions, advert.questions))
-      throw new Problem('advert_changed');
+    const seen = form.questions ?? advert.questions;
+    if (!Array.isArray(seen)) throw new Problem('invalid', 'questions');
+    if (!isDeepStrictEqual(seen, advert.questions)) throw new Problem('advert_changed');
     const answers = checkAt('answers', answersTo(advert.questions), form.answers);
 
     const { id } = await tx.db
