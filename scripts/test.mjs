@@ -49,6 +49,10 @@ const steps = {
       '.cache/native',
       ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
     ]),
+  async install() {
+    await steps.build();
+    await nodeTests(['tests/install.test.ts']);
+  },
   async flows() {
     await steps.build();
     await runTool('playwright', ['test']);
