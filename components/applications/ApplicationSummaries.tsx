@@ -70,7 +70,9 @@ export function ApplicantSummary({ application }: Props) {
   return (
     <Card tinted>
       <View style={styles.person}>
-        <Avatar name={name} size={80} />
+        <View style={styles.centred}>
+          <Avatar name={name} size={80} />
+        </View>
         <Txt kind="hero" center>
           {name}
         </Txt>
@@ -86,8 +88,9 @@ export function ApplicantSummary({ application }: Props) {
 }
 
 const styles = StyleSheet.create({
-  person: { alignItems: 'center', gap: space.sm },
+  person: { gap: space.sm },
+  centred: { alignSelf: 'center' },
   standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.sm },
-  lead: { flexGrow: 1, flexShrink: 1 },
+  lead: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

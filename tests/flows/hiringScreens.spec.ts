@@ -2,7 +2,7 @@ import { moveTo } from '../../backend/tests/support/hiring';
 import { newBusiness, newStudent, ok, publishAdvert, test } from './support';
 import { checkScreens, checkStates, PHONES } from './support/screens';
 
-const STUDENT = 'Maria de les Mercès Castellarnau-Villavicencio i Puigdomènech';
+const STUDENT = 'Maria de les Mercès Castellarnauvillavicenciomontserrat i Puigdomènech';
 const BUSINESS = 'Cooperativa Gastronòmica de l’Antiga Esquerra de l’Eixample';
 const TITLE = 'Barista i ajudant de cuina per als esmorzars de cap de setmana'.slice(0, 60);
 const QUESTIONS = [
