@@ -6,11 +6,13 @@ import { after, before, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
 import { sql } from 'kysely';
+import pino from 'pino';
 
 import { readConfig } from '../src/config';
 import { inTransaction } from '../src/db/transaction';
+import { startServer } from '../src/server';
 import { prepareDataFolder } from '../src/storage/dataFolder';
-import { newUser, ok, PASSWORD, refused, samplePdf, startTestServer } from './support';
+import { freshData, newUser, ok, PASSWORD, refused, samplePdf, startTestServer } from './support';
 
 let server, api, site;
 before(async () => {
@@ -66,6 +68,30 @@ test('DATA_DIR is made owner-only, unless it holds other things too', async () =
   for (const name of ['files', 'signing.key'])
     assert.equal(mode(path.join(server.env.DATA_DIR, name)) & 0o077, 0);
   await assert.rejects(prepareDataFolder(path.join(site, 'index.html')), /DATA_DIR must be a folder/);
+});
+
+test('a port that is taken stops the start, with a message that names the setting', async (t) => {
+  const { env, discard } = await freshData();
+  t.after(discard);
+  await assert.rejects(
+    startServer(readConfig({ ...env, PORT: new URL(server.url).port })),
+    /check HOST and PORT/,
+  );
+});
+
+test('a failure is logged with its route, and without the address or the row', async (t) => {
+  const user = await newUser(server);
+  const { db, log } = server.context;
+  await sql`alter table users add constraint broken check (push_token is null) not valid`.execute(db);
+  t.after(() => sql`alter table users drop constraint broken`.execute(db));
+  const lines = [];
+  const stream = log[pino.symbols.streamSym];
+  log[pino.symbols.streamSym] = { write: (line) => lines.push(line) };
+  t.after(() => (log[pino.symbols.streamSym] = stream));
+  await refused(user.put('/me/push-token?code=hush', { pushToken: 'hush' }), 500, 'internal');
+  const [line] = lines;
+  assert.equal(JSON.parse(line).during, 'PUT /me/push-token');
+  for (const secret of ['hush', user.email, user.accessToken]) assert.ok(!line.includes(secret));
 });
 
 test('only a listed origin is allowed across origins', async () => {

@@ -35,9 +35,14 @@ async function openPostgres(connectionString: string, log: Logger): Promise<Engi
   // A client that loses its connection with no listener takes the process down, in use or idle.
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
   pool.on('error', () => {});
-  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`The database in DATABASE_URL can't be used: ${error.message || error.code}`);
-  });
+  try {
+    const { rows } = await pool.query<{ server_encoding: string }>('show server_encoding');
+    if (rows[0]?.server_encoding !== 'UTF8') throw new Error('its encoding must be UTF8');
+  } catch (error) {
+    await pool.end();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(`The database in DATABASE_URL can't be used: ${message || code}`);
+  }
   return {
     pool,
     runPrepared: async (statement, values) => (await pool.query({ ...statement, values })).rows,

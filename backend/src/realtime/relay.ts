@@ -55,7 +55,6 @@ export function openRelay(io: Server, { config, log }: Context, { onSignal, onMi
   // The adapter itself would stay deaf for up to three seconds after the database is back.
   let watch = watchForMissedEvents();
   let retry: NodeJS.Timeout | undefined;
-  let relistening = Promise.resolve();
   async function listenAgain() {
     await pubSub.initClient();
     if (!pubSub.client) return;
@@ -64,7 +63,7 @@ export function openRelay(io: Server, { config, log }: Context, { onSignal, onMi
   }
   pubSub.scheduleReconnection = () => {
     clearTimeout(retry);
-    retry = setTimeout(() => (relistening = listenAgain()), RELISTEN_MS);
+    retry = setTimeout(listenAgain, RELISTEN_MS);
   };
 
   const from = randomUUID();
@@ -101,12 +100,16 @@ export function openRelay(io: Server, { config, log }: Context, { onSignal, onMi
       clearInterval(beat);
       clearTimeout(retry);
       pubSub.scheduleReconnection = () => {};
-      await relistening;
       flush(true);
       await publishing;
       await io.of('/').adapter.close();
       await publishing;
-      await pool.end();
+      // A listening connection that was still being opened would never be given back.
+      const sweep = setInterval(
+        () => held.forEach((client) => void (client as unknown as pg.Client).end()),
+        50,
+      );
+      await pool.end().finally(() => clearInterval(sweep));
     },
   };
 }

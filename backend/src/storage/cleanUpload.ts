@@ -41,7 +41,11 @@ async function reencode(bytes: Buffer, side: number) {
 /** Judges an upload by its bytes alone, and returns what is to be stored. */
 export async function cleanUpload(kind: FileKind, bytes: Buffer) {
   if (bytes.length === 0) refuseDamaged();
-  const mime = (await fileTypeFromBuffer(bytes).catch(refuseDamaged))?.mime ?? '';
+  // Some web portals put a blank line before a PDF's header, which readers accept.
+  const isPdf = /^\s*%PDF-/.test(bytes.subarray(0, 1024).toString());
+  const mime = isPdf
+    ? 'application/pdf'
+    : ((await fileTypeFromBuffer(bytes).catch(refuseDamaged))?.mime ?? '');
   if (mime === 'application/pdf' && (kind === 'cv' || kind === 'studyProof')) {
     if (bytes.length > limits.pdfBytes) throw fileTooLarge(limits.pdfBytes);
     return { bytes, contentType: mime, extension: 'pdf' };
