@@ -8,8 +8,7 @@ info:
     Lists take `cursor` and `limit`; `nextCursor` is null on the last page. A list parameter is repeated, with
     or without `[]`. What belongs to someone else answers 404. `domain/problem.ts` has each error code's status.
 
-    Messages are sent over Socket.IO, on the same port, with `auth: {token}`. Its events are `ClientEvents`
-    and `ServerEvents` in `domain/api/chat.ts`.
+    Messages are sent over Socket.IO, on the same port; `realtime.md` has its events.
 security: [{ bearer: [] }]
 paths:
   /health:
@@ -79,30 +78,37 @@ paths:
       parameters:
         - { name: redirect_uri, in: query, required: true, schema: { type: string } }
         - { name: code_challenge, in: query, required: true, schema: { type: string } }
-        - { name: code_challenge_method, in: query, required: true, schema: { type: string } }
+        - { name: code_challenge_method, in: query, required: true, schema: { enum: [S256] } }
         - { name: state, in: query, schema: { type: string } }
+        - {
+            name: prompt,
+            in: query,
+            description: '`create` opens the sign-up form',
+            schema: { type: string },
+          }
       responses:
         '200': { description: OK, content: { text/html: {} } }
-        default: { $ref: '#/components/responses/Refusal' }
+        default: { description: A page that says what is wrong, content: { text/html: {} } }
     post:
       summary: That page's form, which returns to the app with a single-use code
       security: []
       responses:
         '303': { description: Redirect }
-        default: { $ref: '#/components/responses/Refusal' }
+        default: { description: A page that says what is wrong, content: { text/html: {} } }
   /auth/reset:
+    parameters: [{ name: code, in: query, required: true, schema: { type: string } }]
     get:
       summary: The page behind an operator's password link
       security: []
       responses:
         '200': { description: OK, content: { text/html: {} } }
-        default: { $ref: '#/components/responses/Refusal' }
+        default: { description: A page that says what is wrong, content: { text/html: {} } }
     post:
       summary: That page's form
       security: []
       responses:
         '200': { description: OK, content: { text/html: {} } }
-        default: { $ref: '#/components/responses/Refusal' }
+        default: { description: A page that says what is wrong, content: { text/html: {} } }
   /me:
     get:
       summary: The caller's account and profile
@@ -152,6 +158,7 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
     patch:
       summary: Change part of the student profile
+      description: Resubmits a rejected profile, unless the body holds only `availability`.
       requestBody:
         content: { application/json: { schema: { $ref: '#/components/schemas/StudentEdit' } } }
       responses:
@@ -171,6 +178,7 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
     patch:
       summary: Change part of the business
+      description: Resubmits a rejected business. A new address without a `location` clears the old point.
       requestBody:
         content: { application/json: { schema: { $ref: '#/components/schemas/BusinessEdit' } } }
       responses:
@@ -180,7 +188,7 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
   /me/password:
     put:
-      summary: Change the password
+      summary: Change the password. Every session ends, and the answer starts a new one
       requestBody:
         content:
           application/json:
@@ -319,12 +327,15 @@ paths:
   /applications:
     post:
       summary: Apply. The questions are those that the student saw
+      description: >
+        Refusals rank `not_verified`, `not_found`, `already_applied`, `advert_closed`, `advert_changed`, then
+        the answers.
       requestBody:
         content:
           application/json:
             schema:
               type: object
-              required: [advertId, answers]
+              required: [advertId]
               properties:
                 advertId: { type: string }
                 answers: { type: array, items: { type: string } }
@@ -363,6 +374,7 @@ paths:
     parameters: [{ name: id, in: path, required: true, schema: { type: string } }]
     post:
       summary: Move an application
+      description: Interview and trial need an `appointment`. Repeating the current status changes nothing.
       requestBody:
         content:
           application/json:
@@ -391,6 +403,9 @@ paths:
   /threads:
     get:
       summary: Chats, latest activity first
+      description: >
+        `hidden=true` lists those under a block instead. `closed` keeps, or with false leaves out, those of
+        rejected and withdrawn applications.
       parameters:
         - { name: hidden, in: query, schema: { type: boolean } }
         - { name: closed, in: query, schema: { type: boolean } }
@@ -413,11 +428,11 @@ paths:
   /threads/{id}/messages:
     parameters: [{ name: id, in: path, required: true, schema: { type: string } }]
     get:
-      summary: Messages in rising seq
+      summary: Messages in rising seq. The latest, or those just before or just after a seq
       parameters:
         - { name: before, in: query, schema: { type: integer } }
         - { name: after, in: query, schema: { type: integer } }
-        - { name: limit, in: query, schema: { type: integer } }
+        - $ref: '#/components/parameters/limit'
       responses:
         '200':
           description: OK

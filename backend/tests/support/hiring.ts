@@ -38,7 +38,8 @@ export async function applicationAt({ student, business }, status, advertFields 
 export async function shortlistedScene(server) {
   const pair = await newPair(server);
   const application = await applicationAt(pair, 'shortlisted');
-  return { ...pair, advert: application.advert, application, threadId: application.threadId };
+  const advert = await ok(pair.business.get(`/adverts/${application.advertId}`));
+  return { ...pair, advert, application, threadId: application.threadId };
 }
 
 export async function eventually(condition, what = String(condition)) {
