@@ -1,5 +1,5 @@
 import { limits } from './limits';
-import { integer, nullable, oneOf, text } from './rules';
+import { integer, nullable, oneOf, text, withoutInvisibles } from './rules';
 
 export const REPORT_STATES = ['open', 'actioned', 'dismissed'] as const;
 export type ReportState = (typeof REPORT_STATES)[number];
@@ -22,4 +22,7 @@ export const resolutionRules = {
   action: nullable(oneOf(REPORT_ACTIONS)),
 };
 
-export const accountSearchRules = { q: text(limits.email) };
+export const accountSearchRules = {
+  // A mail program copies an address with angle brackets around it.
+  q: (input: unknown) => withoutInvisibles(text(limits.email)(input)).replace(/^<(.+)>$/, '$1'),
+};

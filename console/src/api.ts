@@ -38,7 +38,8 @@ async function renewTokens() {
     const renewed = (await response.json()) as SignedIn;
     if (session.read() === stale) session.write(renewed);
   } catch (error) {
-    if (refusedAs(error, 'unauthenticated')) session.write(null);
+    if (refusedAs(error, 'unauthenticated') && session.read() === stale)
+      session.write(null, { byServer: true });
     throw error;
   } finally {
     renewal = undefined;

@@ -121,6 +121,10 @@ nav a[aria-current] {
   border-radius: 8px;
   background: var(--tinted);
 }
+.news.unsaved {
+  background: var(--error);
+  color: var(--onDark);
+}
 .entry strong::before {
   content: '';
   display: inline-block;

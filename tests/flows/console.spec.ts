@@ -30,6 +30,7 @@ test('a reviewer reads the documents, zooms, decides, and gets the next case', a
   const { width } = await proof.boundingBox();
   await page.getByRole('figure', { name: 'Study proof' }).getByRole('button', { name: 'Zoom in' }).click();
   expect((await proof.boundingBox()).width).toBeGreaterThan(width * 1.4);
+  expect(await proof.evaluate(({ parentElement }) => parentElement.scrollLeft)).toBeGreaterThan(width * 0.2);
 
   const { items } = await ok((await signInReviewer(server)).get('/review/audit'));
   expect(items.map(({ subjectEmail }) => subjectEmail)).toEqual([aina.email, aina.email]);
@@ -154,4 +155,44 @@ test('the console rides out a lost network, a stopped server and a stale token',
   await server.start();
   await press(page, 'Try again');
   await expect(page.getByText('Approved Test Café.')).toBeVisible();
+});
+
+test('by keyboard, a reviewer gets case after case past the first page while a colleague works above', async ({
+  page,
+  server,
+}) => {
+  const businesses = [];
+  for (let number = 1; number <= 23; number++) {
+    businesses.push(await newBusiness(server, { name: `Shop ${number}`, verified: false }));
+  }
+  const colleague = await signInReviewer(server);
+  const approveElsewhere = (number) =>
+    ok(
+      colleague.post(`/review/businesses/${businesses[number - 1].businessId}`, {
+        verification: 'verified',
+        revision: 1,
+      }),
+    );
+  async function approve(number) {
+    await expect(caseTitle(page)).toHaveText(`Shop ${number} Pending`);
+    await expect(page.getByRole('button', { name: 'Approve' })).toBeEnabled();
+    await expect(page.getByRole('region', { name: 'Case' })).toBeFocused();
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Enter');
+  }
+  await signInToConsole(page, server);
+  await openSection(page, 'Businesses');
+  await page.getByRole('button', { name: 'Shop 20' }).press('Enter');
+  for (const number of [1, 2]) await approveElsewhere(number);
+  await approve(20);
+  await expect(caseTitle(page)).toContainText('Shop 21');
+  await approveElsewhere(21);
+  await approve(21);
+  await expect(page.getByText('Not saved')).toBeVisible();
+  for (const number of [22, 23, 3]) await approve(number);
+  await expect(page.getByRole('link', { name: 'Businesses 16' })).toBeVisible();
+
+  await ok(colleague.put('/me/password', { password: PASSWORD, newPassword: 'another long password' }));
+  await approve(4);
+  await expect(page.getByRole('alert')).toContainText('Your session has ended');
 });

@@ -23,6 +23,7 @@ after(() => server.close());
 test('finds people by name, email or tax ID, whatever the case, accents and punctuation', async () => {
   const student = await newStudent(server, { name: 'Núria Ferré-Güell' });
   const business = await newBusiness(server, { name: 'Cafè de l’Òpera', taxId: 'A58818501' });
+  const visitor = await newStudent(server, { name: 'Łukasz Øberg Yılmaz Weiß' });
   const newcomer = await newUser(server);
   for (const [q, expected] of [
     ['nuria', [student]],
@@ -34,6 +35,8 @@ test('finds people by name, email or tax ID, whatever the case, accents and punc
     ['a5881', [business]],
     [student.email.toUpperCase(), [student]],
     [newcomer.email.slice(0, 13), [newcomer]],
+    ['lukasz oberg yilmaz weiss', [visitor]],
+    [`\u202a<${student.email}>`, [student]],
     ['nuria opera', []],
     ['%', []],
     ["':* | \\", []],

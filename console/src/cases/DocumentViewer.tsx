@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { flushSync } from 'react-dom';
 
 import { send } from '../api';
 import { Failure } from '../ui/Failure';
@@ -29,6 +30,21 @@ function Pages({ label, fileKey }: { label: string; fileKey: string }) {
     queryFn: () => openDocument(fileKey),
     staleTime: Infinity,
   });
+  const frame = useRef<HTMLDivElement>(null);
+
+  /** Keeps the middle of the frame on the same spot of the document. */
+  function zoomTo(next: number) {
+    const pages = frame.current;
+    if (!pages) return;
+    const across = (pages.scrollLeft + pages.clientWidth / 2) / pages.scrollWidth;
+    const down = (pages.scrollTop + pages.clientHeight / 2) / pages.scrollHeight;
+    flushSync(() => setStep(next));
+    pages.scrollTo(
+      across * pages.scrollWidth - pages.clientWidth / 2,
+      down * pages.scrollHeight - pages.clientHeight / 2,
+    );
+  }
+
   if (error) return <Failure error={error} retry={refetch} />;
   if (!data) return <p className="quiet">Loading…</p>;
   if (data.pageCount === 0) {
@@ -37,15 +53,15 @@ function Pages({ label, fileKey }: { label: string; fileKey: string }) {
   return (
     <>
       <div className="zoom">
-        <button aria-label="Zoom out" disabled={step === 0} onClick={() => setStep(step - 1)}>
+        <button aria-label="Zoom out" disabled={step === 0} onClick={() => zoomTo(step - 1)}>
           −
         </button>
         {ZOOMS[step]}%
-        <button aria-label="Zoom in" disabled={step === ZOOMS.length - 1} onClick={() => setStep(step + 1)}>
+        <button aria-label="Zoom in" disabled={step === ZOOMS.length - 1} onClick={() => zoomTo(step + 1)}>
           +
         </button>
       </div>
-      <div className="pages" tabIndex={0} role="group" aria-label={`Pages of ${label}`}>
+      <div ref={frame} className="pages" tabIndex={0} role="group" aria-label={`Pages of ${label}`}>
         {data.pictures.map((picture, index) => (
           <img
             key={index}

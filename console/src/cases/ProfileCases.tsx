@@ -5,27 +5,30 @@ import { areaName } from '../../../domain/areas';
 import { common } from '../../../locales/en/common';
 import { inWords, moment } from '../format';
 import { Facts } from '../ui/Facts';
+import type { Announce } from '../ui/Workbench';
 import { DocumentViewer } from './DocumentViewer';
-import { type Announce, Verdict } from './Verdict';
+import { Verdict } from './Verdict';
 
 type SheetProps = { subject: ReviewCase; facts: Record<string, string>; children: ReactNode };
 
 function TypedDetails({ subject, facts, children }: SheetProps) {
   return (
-    <div className="card stack">
-      <h2>
-        {subject.name}{' '}
-        <span className={`badge ${subject.verification}`}>{inWords(subject.verification)}</span>
-      </h2>
-      <Facts
-        facts={{
-          ...facts,
-          Neighbourhood: areaName(subject.neighbourhood),
-          Email: subject.email,
-          Submitted: moment(subject.submittedAt),
-          'Reason for rejection': subject.rejectReason,
-        }}
-      />
+    <div className="card details">
+      <div className="stack">
+        <h2>
+          {subject.name}{' '}
+          <span className={`badge ${subject.verification}`}>{inWords(subject.verification)}</span>
+        </h2>
+        <Facts
+          facts={{
+            ...facts,
+            Neighbourhood: areaName(subject.neighbourhood),
+            Email: subject.email,
+            Submitted: moment(subject.submittedAt),
+            'Reason for rejection': subject.rejectReason,
+          }}
+        />
+      </div>
       {children}
     </div>
   );

@@ -6,13 +6,15 @@ import { useChange } from '../hooks';
 import { Confirmed } from '../ui/Confirmed';
 import { Facts } from '../ui/Facts';
 import { Failure } from '../ui/Failure';
+import type { Announce } from '../ui/Workbench';
 import { WriteButton } from '../ui/WriteButton';
-import { type Announce, submitDecision } from './Verdict';
+import { submitDecision } from './Verdict';
 
 const DAYS = Object.values(common.dayShort);
 const OUTCOMES = { take_down: 'Advert taken down', suspend: 'User suspended' };
 
-export const SUSPENSION_WARNING = 'They will be signed out everywhere, and their adverts will close.';
+export const SUSPENSION_WARNING =
+  'They will be signed out everywhere. Their adverts close, and their coming appointments are cancelled.';
 
 const advertFacts = (advert: AdvertCopy) => ({
   Title: advert.title,
@@ -68,6 +70,7 @@ export function ReportSheet({ report, announce }: { report: ReportCase; announce
           </div>
         )}
       </div>
+      {!advert && !messages && <p className="card quiet">This report has no copy of an advert or a chat.</p>}
       {advert && (
         <div className="card stack">
           <h3>The advert when it was reported</h3>

@@ -6,20 +6,20 @@ import { call, refusedAs } from '../api';
 import { useChange } from '../hooks';
 import { Failure } from '../ui/Failure';
 import { Form } from '../ui/Form';
+import type { Announce } from '../ui/Workbench';
 import { WriteButton } from '../ui/WriteButton';
-
-export type Announce = (news: string) => void;
 
 /** Posts a decision. One that came too late is news and not an error: the lists reload either way. */
 export async function submitDecision(path: string, body: object, done: string, announce: Announce) {
   try {
     await call('POST', path, body);
-    announce(done);
+    announce({ text: done, saved: true });
   } catch (error) {
     if (!refusedAs(error, 'stale_review') && !refusedAs(error, 'not_found')) throw error;
-    announce(
-      'Not saved: that case changed or was decided since you opened it. This is the list as it is now.',
-    );
+    announce({
+      text: 'Not saved: that case changed or was decided since you opened it. If a colleague is in this list, pick a case further down.',
+      saved: false,
+    });
   }
 }
 
@@ -38,11 +38,13 @@ export function Verdict({ path, subject, consequence, announce }: Props) {
 
   if (rejecting) {
     return (
-      <>
+      <div className="stack">
         {consequence && <p>{consequence}</p>}
         <Form
           rules={{ rejectReason: rejectionReason }}
-          fields={{ rejectReason: { label: 'Reason, which they will read', autoFocus: true } }}
+          fields={{
+            rejectReason: { label: 'Reason, which they will read', autoFocus: true, multiline: true },
+          }}
           action="Reject with this reason"
           danger
           save={async ({ rejectReason }) => {
@@ -51,11 +53,11 @@ export function Verdict({ path, subject, consequence, announce }: Props) {
           }}
         />
         <button onClick={() => setRejecting(false)}>Cancel</button>
-      </>
+      </div>
     );
   }
   return (
-    <>
+    <div className="stack">
       <Failure error={approval.error} retry={approval.mutate} />
       <div className="actions">
         {subject.verification !== 'verified' && (
@@ -69,6 +71,6 @@ export function Verdict({ path, subject, consequence, announce }: Props) {
           </WriteButton>
         )}
       </div>
-    </>
+    </div>
   );
 }

@@ -23,8 +23,21 @@
   align-items: start;
   gap: 12px;
 }
-.sheet > :only-child {
-  max-width: 560px;
+.workbench section:focus {
+  outline: none;
+}
+/* The details run across the top, which leaves the documents room to be read. */
+.details {
+  display: grid;
+  grid-column: 1 / -1;
+  grid-template-columns: 1fr 340px;
+  gap: 16px;
+}
+.details dl {
+  grid-template-columns: repeat(auto-fill, minmax(11rem, 1fr));
+}
+.sheet:has(.details) {
+  grid-template-columns: 1fr 1fr;
 }
 .badge {
   font-size: 0.75rem;
@@ -67,7 +80,7 @@ dd,
   min-width: 44px;
 }
 .pages {
-  max-height: 65vh;
+  max-height: 60vh;
   overflow: auto;
   border: 1px solid var(--outline);
   background: var(--field);
@@ -88,6 +101,12 @@ dd,
 .message.target {
   justify-self: start;
   background: var(--field);
+}
+@media (max-width: 1000px) {
+  .details,
+  .sheet:has(.details) {
+    grid-template-columns: 1fr;
+  }
 }
 @media (max-width: 760px) {
   .workbench {

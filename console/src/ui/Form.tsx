@@ -9,7 +9,13 @@ import { WriteButton } from './WriteButton';
 
 type Props<R extends Rules> = {
   rules: R;
-  fields: Record<keyof R, ComponentProps<'input'> & { label: string }>;
+  fields: Record<
+    keyof R,
+    Pick<ComponentProps<'input'>, 'type' | 'autoComplete' | 'autoFocus'> & {
+      label: string;
+      multiline?: boolean;
+    }
+  >;
   action: string;
   danger?: boolean;
   done?: string;
@@ -34,13 +40,14 @@ export function Form<R extends Rules>({ rules, fields, action, danger, done, sav
 
   return (
     <form className="stack" noValidate onSubmit={submit}>
-      {Object.entries(fields).map(([name, { label, ...input }]) => {
+      {Object.entries(fields).map(([name, { label, multiline, ...input }]) => {
+        const Control = multiline ? 'textarea' : 'input';
         const problem = (refusal ? [refusal] : typos).find(({ field }) => field === name);
         return (
           <div key={name}>
             <label>
               {label}
-              <input
+              <Control
                 {...input}
                 onInput={() => setTypos(typos.filter((typo) => typo !== problem))}
                 name={name}

@@ -1,5 +1,6 @@
 button,
-input {
+input,
+textarea {
   min-height: 44px;
   padding: 8px 14px;
   border: 1px solid var(--inputOutline);
@@ -45,13 +46,18 @@ label {
   gap: 4px;
   font-weight: 600;
 }
-input {
+input,
+textarea {
   width: 100%;
   background: var(--field);
   font-size: 1rem;
   font-weight: 400;
 }
-input[aria-invalid='true'] {
+textarea {
+  height: 6rem;
+  resize: vertical;
+}
+[aria-invalid='true'] {
   border-color: var(--error);
 }
 .typo {

@@ -5,11 +5,10 @@ import { limits } from '../../../domain/limits';
 import { call } from '../api';
 import { BusinessSheet, StudentSheet } from '../cases/ProfileCases';
 import { SUSPENSION_WARNING } from '../cases/ReportSheet';
-import type { Announce } from '../cases/Verdict';
 import { useChange } from '../hooks';
 import { Confirmed } from '../ui/Confirmed';
 import { Failure } from '../ui/Failure';
-import { Workbench } from '../ui/Workbench';
+import { type Announce, Workbench } from '../ui/Workbench';
 import { WriteButton } from '../ui/WriteButton';
 
 function AccountSheet({ account, announce }: { account: FoundAccount; announce: Announce }) {

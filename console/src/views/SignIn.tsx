@@ -1,5 +1,6 @@
 import { signInRules } from '../../../domain/accountRules';
 import { signIn } from '../api';
+import { session } from '../session';
 import { Banner } from '../ui/Banner';
 import { Form } from '../ui/Form';
 
@@ -13,6 +14,11 @@ export function SignIn() {
           <p>
             For the review team. Students and businesses use <a href="/app/">the app</a>.
           </p>
+          {session.wasEndedByServer() && (
+            <p className="failure" role="alert">
+              Your session has ended. Sign in again.
+            </p>
+          )}
           <Form
             rules={signInRules}
             fields={{

@@ -12,6 +12,7 @@ import { Rows } from '../ui/Rows';
 
 export function Team() {
   const reviewers = useList<Reviewer>('/review/reviewers');
+  const ownId = session.read()?.user.id;
   const removal = useChange((id: string) => send('DELETE', `/review/reviewers/${id}`));
   return (
     <div className="sheet">
@@ -21,11 +22,14 @@ export function Team() {
         <Rows list={reviewers} label="Reviewers" empty="There are no reviewers.">
           {({ id, email, createdAt }) => (
             <li key={id} className="card stack">
-              <strong>{email}</strong>
+              <strong>
+                {email}
+                {id === ownId && ' (you)'}
+              </strong>
               <small>Since {moment(createdAt)}</small>
               <Confirmed
                 label="Remove"
-                warning="Their access ends at once."
+                warning={`${id === ownId ? 'Your own' : 'Their'} access ends at once.`}
                 onConfirm={() => removal.mutate(id)}
               />
             </li>

@@ -5,6 +5,7 @@ import { reports } from './004-reports';
 import { wrongGuesses } from './005-wrong-guesses';
 import { advertRetries } from './006-advert-retries';
 import { suspendedStudents } from './007-suspended-students';
+import { plainLetters } from './008-plain-letters';
 
 /** SQL scripts, run once each in the order of their names. */
 export const migrations = {
@@ -15,4 +16,5 @@ export const migrations = {
   '005-wrong-guesses': wrongGuesses,
   '006-advert-retries': advertRetries,
   '007-suspended-students': suspendedStudents,
+  '008-plain-letters': plainLetters,
 };
