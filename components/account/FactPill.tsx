@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.field,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });

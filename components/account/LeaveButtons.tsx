@@ -55,7 +55,7 @@ export function LeaveButtons({ quiet }: { quiet?: boolean }) {
       <ConfirmSheet
         open={asking === 'signOut'}
         title={t('account.signOutTitle')}
-        text={t('account.signOutText')}
+        text={t('account.signOutWarning')}
         confirmLabel={t('common.signOut')}
         onConfirm={signOut}
         onClose={close}

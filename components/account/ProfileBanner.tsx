@@ -37,7 +37,7 @@ export function ProfileBanner({ name, email, verification, editLabel, photoKey }
           <Avatar name={name} size={80} />
         )}
       </View>
-      <Txt kind="hero" role="heading" color={colors.onDark} center>
+      <Txt kind="hero" role="heading" color={colors.onDark} center numberOfLines={4}>
         {name}
       </Txt>
       <Txt kind="small" color={colors.onDarkSoft} center>

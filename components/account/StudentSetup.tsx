@@ -22,8 +22,8 @@ function WeekField(props: FieldsProps<Values>) {
   const { error, ...grid } = bindFields(props).choice('availability');
   return (
     <>
-      <AvailabilityGrid {...grid} />
       <FieldError message={error} />
+      <AvailabilityGrid {...grid} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { colors, space } from '@/constants/theme';
 import { useMessages, useThread } from '@/hooks/chat/useThreads';
+import { useMe } from '@/hooks/useMe';
 import { useT } from '@/lib/i18n';
 
 import { ApplicationStrip } from './ApplicationStrip';
@@ -25,8 +26,9 @@ export function Conversation({ threadId }: { threadId: string }) {
   const keyboard = useReanimatedKeyboardAnimation().height;
   const clearance = useAnimatedStyle(() => ({ height: Math.max(-keyboard.get(), bottom) }));
   const keyboardOpen = useKeyboardState(({ isVisible }) => isVisible);
+  const business = useMe()?.business;
   const thread = threadQuery.data;
-  const settled = threadQuery.isFetchedAfterMount && messages.isFetchedAfterMount;
+  const settled = [threadQuery, messages].every((query) => query.isFetchedAfterMount && !query.isFetching);
 
   if (!thread) {
     return (
@@ -35,6 +37,7 @@ export function Conversation({ threadId }: { threadId: string }) {
       </Screen>
     );
   }
+  const unverified = business && business.verification !== 'verified' && !thread.hidden;
   return (
     <View style={styles.wall}>
       <ConversationBar thread={thread} />
@@ -47,7 +50,7 @@ export function Conversation({ threadId }: { threadId: string }) {
       </View>
       <View style={[styles.foot, thread.readOnly && styles.closed]}>
         {thread.readOnly ? (
-          <Notice tone="closed" text={t('chat.readOnly')} />
+          <Notice tone="closed" text={t(unverified ? 'chat.readOnlyUnverified' : 'chat.readOnly')} />
         ) : (
           <Composer threadId={threadId} />
         )}
@@ -58,7 +61,7 @@ export function Conversation({ threadId }: { threadId: string }) {
 }
 
 const styles = StyleSheet.create({
-  wall: { flex: 1, backgroundColor: colors.chat.wall },
+  wall: { flex: 1, overflow: 'hidden', backgroundColor: colors.chat.wall },
   waiting: { flex: 1, overflow: 'hidden', padding: space.gutter, backgroundColor: colors.page },
   foot: { padding: space.sm, backgroundColor: colors.chat.composer },
   closed: { backgroundColor: colors.card },

@@ -8,7 +8,7 @@ export function UnreadCount({ count, style, ...view }: ViewProps & { count: numb
   if (count === 0) return null;
   return (
     <View {...view} style={[styles.disc, style]}>
-      <Txt kind="tiny" color={colors.onDark} maxFontSizeMultiplier={1.3}>
+      <Txt kind="tiny" color={colors.onDark} maxFontSizeMultiplier={1.3} numberOfLines={1}>
         {count > 99 ? '99+' : count}
       </Txt>
     </View>

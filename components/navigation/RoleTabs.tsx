@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   label: { ...type.tiny, fontFamily: 'System', letterSpacing: 0, marginHorizontal: -4 },
   patch: { width: 36, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
   lit: { backgroundColor: wash(colors.sage, 0.15) },
-  count: { position: 'absolute', top: -5, right: -8 },
+  count: { position: 'absolute', top: -5, left: 24 },
 });

@@ -106,7 +106,7 @@ export const account: typeof english = {
   newPassword: 'Contrasenya nova',
   passwordChanged: 'Contrasenya canviada',
   signOutTitle: 'Vols tancar la sessió?',
-  signOutText: 'S’esborra el que hagis escrit en aquest dispositiu i no hagis enviat.',
+  signOutWarning: 'S’esborra el que hagis escrit en aquest dispositiu i no hagis enviat.',
   deleteAccount: 'Elimina el compte',
   deleteForGood: 'Elimina’l per sempre',
   deleted: 'El teu compte s’ha eliminat',

@@ -38,6 +38,7 @@ export const chat: typeof english = {
   failed: 'No enviat',
   draftKept: 'Podràs enviar quan torni la connexió. L’esborrany es desa.',
   readOnly: 'Aquest xat és només de lectura.',
+  readOnlyUnverified: 'Aquest xat és només de lectura. Ara mateix el teu negoci no està verificat.',
   openApplication: 'Mira la candidatura',
   pushDenied:
     'Les notificacions estan desactivades i les novetats només es veuen dins l’app. Permet-les a la configuració del dispositiu.',

@@ -103,7 +103,7 @@ export const account = {
   newPassword: 'New password',
   passwordChanged: 'Password changed',
   signOutTitle: 'Sign out?',
-  signOutText: 'Anything that you typed on this device and have not sent is erased.',
+  signOutWarning: 'Anything that you typed on this device and have not sent is erased.',
   deleteAccount: 'Delete account',
   deleteForGood: 'Delete for good',
   deleted: 'Your account is deleted',

@@ -36,6 +36,7 @@ export const chat = {
   failed: 'Not sent',
   draftKept: 'You can send once you are back online. Your draft is kept.',
   readOnly: 'This chat is read-only.',
+  readOnlyUnverified: 'This chat is read-only. Your business is not verified at the moment.',
   openApplication: 'See application',
   pushDenied:
     'Notifications are off, so news shows only as badges in the app. Allow them in this device’s settings.',

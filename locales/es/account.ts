@@ -106,7 +106,7 @@ export const account: typeof english = {
   newPassword: 'Contraseña nueva',
   passwordChanged: 'Contraseña cambiada',
   signOutTitle: '¿Cerrar sesión?',
-  signOutText: 'Se borra lo que hayas escrito en este dispositivo y no hayas enviado.',
+  signOutWarning: 'Se borra lo que hayas escrito en este dispositivo y no hayas enviado.',
   deleteAccount: 'Eliminar cuenta',
   deleteForGood: 'Eliminar para siempre',
   deleted: 'Tu cuenta se ha eliminado',

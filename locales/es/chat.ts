@@ -38,6 +38,7 @@ export const chat: typeof english = {
   failed: 'No enviado',
   draftKept: 'Podrás enviar cuando vuelva la conexión. Tu borrador se guarda.',
   readOnly: 'Este chat es de solo lectura.',
+  readOnlyUnverified: 'Este chat es de solo lectura. Tu negocio no está verificado en este momento.',
   openApplication: 'Ver candidatura',
   pushDenied:
     'Las notificaciones están desactivadas y las novedades solo se ven dentro de la app. Permítelas en los ajustes del dispositivo.',

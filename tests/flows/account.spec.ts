@@ -113,6 +113,20 @@ test('a new CV keeps a student verified, and a new name warns before it makes he
   await expect(page).toHaveURL(/\/profile$/);
 });
 
+test('a rejected student sees the whole form with the reason, and can resubmit it unchanged', async ({
+  server,
+  openApp,
+}) => {
+  const student = await newStudent(server, { verified: false });
+  const decision = { verification: 'rejected', rejectReason: 'Check your name', revision: 1 };
+  await ok((await signInReviewer(server)).post(`/review/students/${student.id}`, decision));
+  const page = await openApp(student, '/profile');
+  await button(page, 'Replace CV').click();
+  await expect(field(page, 'Full name')).toBeVisible();
+  await button(page, 'Save and resubmit').click();
+  await expect(page.getByTestId('verification')).toHaveText('Pending');
+});
+
 test('a rejected business reads the reason, adds a picture and resubmits', async ({ server, openApp }) => {
   const business = await newBusiness(server, { verified: false });
   const decision = { verification: 'rejected', rejectReason: 'The address is incomplete', revision: 1 };

@@ -102,7 +102,7 @@ for (const phone of PHONES) {
     server,
     openApp,
   }) => {
-    const student = await newStudent(server, { name: STUDENT, neighbourhood: 'n04' });
+    const student = await newStudent(server, { name: STUDENT, course: 'W'.repeat(40), neighbourhood: 'n04' });
     const business = await newBusiness(server, { name: BUSINESS });
     const { id: advertId } = await publishAdvert(business, { title: 'Weekend barista for the terrace' });
     const { id } = await ok(student.post('/applications', { advertId, answers: [] }));

@@ -1,4 +1,4 @@
-import { checkScreen, expect, ok, test } from './support';
+import { checkScreen, expect, ok, signInReviewer, test } from './support';
 import {
   appliedPair,
   bubble,
@@ -105,6 +105,18 @@ test('Acceptance 10: blocking in the chat makes it read-only and hides the adver
   await expect(field(theirs)).toBeVisible();
 });
 
+test('a business that loses its verification is told why its chat is read-only', async ({
+  server,
+  openApp,
+}) => {
+  const { business, route } = await chattingPair(server);
+  const page = await openApp(business, route);
+  await expect(field(page)).toBeVisible();
+  const decision = { verification: 'rejected', rejectReason: 'Closed down', revision: 2 };
+  await ok((await signInReviewer(server)).post(`/review/businesses/${business.businessId}`, decision));
+  await expect(page.getByText('Your business is not verified')).toBeVisible();
+});
+
 test('with many unread a thread opens at the divider, and only what was in sight is read', async ({
   server,
   openApp,
@@ -133,6 +145,7 @@ test('with many unread a thread opens at the divider, and only what was in sight
   await page.getByRole('button', { name: 'Back' }).click();
   await tab(page, 'Messages').click();
   await say(server, business, threadId, ...lines(131, 160));
+  await expect(page.getByRole('img', { name: '30 unread' })).toBeVisible();
   await page.getByTestId('thread').click();
   await expectDividerAbove(page, 'Line 131');
   await write(page, 'Caught up');
@@ -169,6 +182,10 @@ test('a long thread pages upward in place and holds new messages below', async (
   await expect(bubble(page, 'Line 33')).toBeInViewport();
   expect(await unread()).toBe(1);
   await checkScreen(page, 'chat-scrolled');
+  await page.getByTestId('application-strip').click();
+  await expect(page.getByRole('button', { name: 'Withdraw' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(bubble(page, 'Line 33')).toBeInViewport();
   await jump.click();
   await expect(bubble(page, 'Still there?')).toBeInViewport();
   await expect.poll(unread).toBe(0);
