@@ -5,12 +5,13 @@ import { createBaseApp, jsonBody } from './middleware/baseApp';
 import { answerErrors } from './middleware/errors';
 import { requestLimit } from './middleware/rateLimits';
 import { accountDeletionRoutes } from './routes/accountDeletion';
-import { advertRoutes, advertSearchRoutes } from './routes/adverts';
+import { advertRoutes } from './routes/adverts';
 import { applicationRoutes } from './routes/applications';
 import { authRoutes } from './routes/auth';
 import { blockRoutes } from './routes/blocks';
 import { fileRoutes } from './routes/files';
 import { healthRoutes } from './routes/health';
+import { answerJobSearch } from './routes/jobSearch';
 import { meRoutes } from './routes/me';
 import { notificationRoutes } from './routes/notifications';
 import { reportRoutes } from './routes/reports';
@@ -21,13 +22,12 @@ import { threadRoutes } from './routes/threads';
 export function createApp(context: Context) {
   const { config, log } = context;
   const app = createBaseApp(config);
+  const signedIn = [checkToken(context), requestLimit(config)];
+  // First, as each router on the way costs a turn of the event loop. It checks the account in its own read.
+  app.get('/adverts', signedIn, answerJobSearch(context));
+
   app.use(healthRoutes(context), authRoutes(context), siteRoutes(config));
-
-  app.use(checkToken(context), requestLimit(config));
-  // Search checks the session within its own single read.
-  app.use(advertSearchRoutes(context));
-
-  app.use(checkAccount(context), jsonBody);
+  app.use(signedIn, checkAccount(context), jsonBody);
   for (const routes of [
     meRoutes,
     fileRoutes,

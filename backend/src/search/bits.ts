@@ -1,4 +1,4 @@
-/** A set of the index's seats, 32 to a word. Sets that meet in one call have the same length. */
+/** A set of the index's seats, 32 to a word. Sets that meet in one call have the same length, a multiple of 4. */
 export type Bits = Int32Array;
 
 export function setBit(bits: Bits, seat: number, on: boolean): void {
@@ -7,9 +7,13 @@ export function setBit(bits: Bits, seat: number, on: boolean): void {
 }
 
 /** Four sets to a pass, to write the target less often. */
-export function addAll(target: Bits, sets: readonly Bits[]): Bits {
+export function unite(target: Bits, sets: readonly Bits[]): Bits {
+  target.fill(0);
   for (let at = 0; at < sets.length; at += 4) {
-    const [a = target, b = a, c = a, d = a] = sets.slice(at, at + 4);
+    const a = sets[at]!;
+    const b = sets[at + 1] ?? a;
+    const c = sets[at + 2] ?? a;
+    const d = sets[at + 3] ?? a;
     for (let word = 0; word < target.length; word++)
       target[word]! |= a[word]! | b[word]! | c[word]! | d[word]!;
   }
@@ -26,15 +30,30 @@ export function subtract(target: Bits, a: Bits, b: Bits): Bits {
   return target;
 }
 
+function onesIn(word: number): number {
+  const pairs = (word - ((word >>> 1) & 0x55555555)) | 0;
+  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
+/** Adds four words at a time in binary, bit by bit, and counts only the carries (the Harley–Seal method). */
 export function countShared(a: Bits, b: Bits): number {
-  let count = 0;
-  for (let word = 0; word < a.length; word++) {
-    let ones = a[word]! & b[word]!;
-    ones -= (ones >>> 1) & 0x55555555;
-    ones = (ones & 0x33333333) + ((ones >>> 2) & 0x33333333);
-    count += Math.imul((ones + (ones >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+  let ones = 0;
+  let twos = 0;
+  let fours = 0;
+  for (let word = 0; word < a.length; word += 4) {
+    const first = a[word]! & b[word]!;
+    const second = a[word + 1]! & b[word + 1]!;
+    const third = a[word + 2]! & b[word + 2]!;
+    const fourth = a[word + 3]! & b[word + 3]!;
+    const earlyCarry = (first & second) | ((first ^ second) & ones);
+    ones ^= first ^ second;
+    const lateCarry = (third & fourth) | ((third ^ fourth) & ones);
+    ones ^= third ^ fourth;
+    fours += onesIn((earlyCarry & lateCarry) | ((earlyCarry ^ lateCarry) & twos));
+    twos ^= earlyCarry ^ lateCarry;
   }
-  return count;
+  return 4 * fours + 2 * onesIn(twos) + onesIn(ones);
 }
 
 /** The seat of the lowest set bit of `ones`, which is part of word number `word`. */
@@ -64,7 +83,7 @@ export class BitTable {
 
   makeRoomFor(seat: number): void {
     if (seat >> 5 < this.words) return;
-    this.words = Math.ceil(this.words * 1.125) + 4;
+    this.words = 4 * Math.ceil((this.words * 1.0625 + 1) / 4);
     this.rows = this.rows.map((row) => {
       const longer = new Int32Array(this.words);
       longer.set(row);
@@ -73,9 +92,9 @@ export class BitTable {
     this.scratch = [];
   }
 
-  /** An empty set, valid until `reclaim`. */
+  /** A set to overwrite, valid until `reclaim`. */
   borrow(): Bits {
-    return (this.scratch[this.lent++] ??= new Int32Array(this.words)).fill(0);
+    return (this.scratch[this.lent++] ??= new Int32Array(this.words));
   }
 
   reclaim(): void {

@@ -10,7 +10,7 @@ const anyId = fc.integer({ min: 0, max: 399 }).map((number) => `advert-${number}
 const anyOwner = fc.constantFrom('ana', 'biel', 'carla', 'dani');
 const anyJob = fc.tuple(anyId, anyOwner, anyOffer, fc.nat(20)).map(([id, owner, offer, second]) => ({
   id,
-  title: id,
+  title: `"${id}" \\ Gràcia ☕`,
   ...offer,
   publishedAt: new Date(1e12 + second * 1000).toISOString(),
   business: { id: owner, ownerUserId: owner, name: owner },
@@ -27,6 +27,8 @@ const anyRound = fc.record({
   seeker: anySeeker,
 });
 
+const itemsOf = ({ itemsJson }) => itemsJson.map((json) => JSON.parse(json));
+
 test('results, order, totals, facets and pages equal a brute force, with writes in between', () => {
   const property = fc.property(fc.array(anyRound, { minLength: 6, maxLength: 6 }), (rounds) => {
     const seating = new Seating();
@@ -42,13 +44,13 @@ test('results, order, totals, facets and pages equal a brute force, with writes 
       }
       const expected = bruteForce([...jobs.values()], query, seeker);
       let page = findJobs(seating, query, seeker);
-      assert.deepEqual(tidyFacets(page.facets), expected.facets);
-      const items = [...page.items];
+      assert.deepEqual(tidyFacets(JSON.parse(page.facetsJson)), expected.facets);
+      const items = itemsOf(page);
       while (page.next) {
-        assert.equal(page.items.length, query.limit);
+        assert.equal(page.itemsJson.length, query.limit);
         page = findJobs(seating, { ...query, after: page.next }, seeker);
-        assert.notEqual(page.items.length, 0);
-        items.push(...page.items);
+        assert.notEqual(page.itemsJson.length, 0);
+        items.push(...itemsOf(page));
       }
       assert.equal(page.total, expected.items.length);
       assert.deepEqual(items, expected.items);
@@ -70,7 +72,7 @@ test('a few uncovered minutes that round to 100% pass the fit filter, and one mo
     hiddenOwners: [],
     appliedTo: [],
   };
-  const { items } = findJobs(seating, { fitsMe: true, sort: 'fit', limit: 20 }, seeker);
+  const items = itemsOf(findJobs(seating, { fitsMe: true, sort: 'fit', limit: 20 }, seeker));
   assert.deepEqual(
     items.map(({ id }) => id),
     ['rounds up'],

@@ -1,7 +1,8 @@
-import type { Facets, Job, JobFilters, JobSort } from '../../../domain/api/adverts';
+import type { JobFilters, JobSort } from '../../../domain/api/adverts';
 import type { WeekRange } from '../../../domain/week';
 import { type Bits, firstSeat, intersect, subtract } from './bits';
 import { FreeTime } from './fitSets';
+import { jobJson } from './listedJob';
 import { Ranking, type Standing } from './ranking';
 import type { Seating } from './seating';
 import { Selection } from './selection';
@@ -15,7 +16,7 @@ export type Seeker = {
   appliedTo: readonly string[];
 };
 
-export type FoundJobs = { items: Job[]; total: number; next?: Standing; facets?: Facets };
+export type FoundJobs = { itemsJson: string[]; total: number; next?: Standing; facetsJson?: string };
 
 /** A seat's rank, and an upper bound on the ranks in a word of seats. */
 type Scale = { at: (seat: number) => number; topIn: (word: number) => number };
@@ -57,25 +58,11 @@ export function findJobs(seating: Seating, query: JobQuery, seeker: Seeker): Fou
 
   const page = ranking.best.slice(0, query.limit);
   return {
-    items: page.map(({ seat }) => {
-      const { id, title, type, neighbourhood, payPerHour, shifts, publishedAt, business } = jobAt[seat]!;
-      const overlapPct = freeTime && freeTime.percentOf(spansAt[seat]!);
-      const applied = seeker.appliedTo.includes(id);
-      return {
-        id,
-        title,
-        type,
-        neighbourhood,
-        payPerHour,
-        shifts,
-        publishedAt,
-        overlapPct,
-        applied,
-        business,
-      };
-    }),
+    itemsJson: page.map(({ seat, id }) =>
+      jobJson(jobAt[seat]!, freeTime && freeTime.percentOf(spansAt[seat]!), seeker.appliedTo.includes(id)),
+    ),
     total: selection.total,
     next: ranking.isFull ? page.at(-1) : undefined,
-    facets: query.after ? undefined : selection.facets(),
+    facetsJson: query.after ? undefined : selection.facetsJson(),
   };
 }

@@ -1,6 +1,6 @@
 import { coveredPercent } from '../../../domain/fit';
 import { DAY_MINUTES, SLOT_MINUTES, toMinutes, WEEK_DAYS, type WeekRange } from '../../../domain/week';
-import { addAll, type Bits, type BitTable, forEachSeat, intersect, setBit, subtract } from './bits';
+import { type Bits, type BitTable, forEachSeat, intersect, setBit, subtract, unite } from './bits';
 import type { WeekSpans } from './listedJob';
 
 const WEEK_SLOTS = (WEEK_DAYS.length * DAY_MINUTES) / SLOT_MINUTES;
@@ -35,8 +35,8 @@ export class FreeTime {
   }
 
   private freeUntil(minute: number): number {
-    const slot = Math.floor(minute / SLOT_MINUTES);
-    return this.before[slot]! + (this.isFree(slot) ? minute % SLOT_MINUTES : 0);
+    const slot = (minute / SLOT_MINUTES) | 0;
+    return Math.min(this.before[slot]! + (minute % SLOT_MINUTES), this.before[slot + 1]!);
   }
 }
 
@@ -95,7 +95,7 @@ export class FitSets {
       for (let slot = start; slot < lastRun; slot += 1 << level) busyRuns.push(this.run(level, slot));
       busyRuns.push(this.run(level, lastRun));
     }
-    const clashing = addAll(this.table.borrow(), busyRuns);
+    const clashing = unite(this.table.borrow(), busyRuns);
     forEachSeat(intersect(this.table.borrow(), clashing, this.table.row(this.rounders)), (seat) => {
       setBit(clashing, seat, freeTime.percentOf(this.spansAt[seat]!) < 100);
     });

@@ -1,20 +1,19 @@
 import { NEIGHBOURHOODS } from '../../../domain/barcelona';
 import { JOB_TYPES } from '../../../domain/jobTypes';
-import { type Bits, BitTable, setBit } from './bits';
+import { type Bits, BitTable, firstSeat, setBit, subtract } from './bits';
 import { FitSets } from './fitSets';
-import { type ListedJob, toWeekSpans, type WeekSpans } from './listedJob';
+import { type ListedJob, type SeatedJob, toSeatedJob, toWeekSpans, type WeekSpans } from './listedJob';
 import { StartSets } from './startSets';
 
-export const NEIGHBOURHOOD_CODES = NEIGHBOURHOODS.map(({ code }) => code);
+const NEIGHBOURHOOD_NUMBERS = new Map(NEIGHBOURHOODS.map(({ code }, number) => [code, number]));
 
 /** Gives each listed advert a numbered seat, and keeps every set and column over those seats up to date. */
 export class Seating {
   readonly table = new BitTable();
-  readonly jobAt: (ListedJob | undefined)[] = [];
+  readonly jobAt: (SeatedJob | undefined)[] = [];
   readonly spansAt: WeekSpans[] = [];
   readonly timeAt: number[] = [];
   readonly centsAt: number[] = [];
-  readonly neighbourhoodAt: number[] = [];
   /** Upper bounds for each word of 32 seats, which let a sort skip it. */
   readonly latestIn: number[] = [];
   readonly topCentsIn: number[] = [];
@@ -23,7 +22,9 @@ export class Seating {
 
   private readonly takenRow = this.table.reserve(1);
   private readonly typeRows = this.table.reserve(JOB_TYPES.length);
-  private readonly neighbourhoodRows = this.table.reserve(NEIGHBOURHOOD_CODES.length);
+  private readonly neighbourhoodRows = this.table.reserve(NEIGHBOURHOODS.length);
+  private readonly neighbourhoodAt: number[] = [];
+  private readonly takenByNeighbourhood = NEIGHBOURHOODS.map(() => 0);
   private readonly seatOf = new Map<string, number>();
   private readonly seatsOfOwner = new Map<string, Set<number>>();
   private readonly vacant: number[] = [];
@@ -33,25 +34,24 @@ export class Seating {
     const seat = this.vacant.pop() ?? this.jobAt.length;
     const word = seat >> 5;
     this.table.makeRoomFor(seat);
-    this.jobAt[seat] = job;
+    this.jobAt[seat] = toSeatedJob(job);
     this.spansAt[seat] = toWeekSpans(job.shifts);
     this.timeAt[seat] = Date.parse(job.publishedAt);
     this.centsAt[seat] = Math.round(job.payPerHour * 100);
-    this.neighbourhoodAt[seat] = NEIGHBOURHOOD_CODES.indexOf(job.neighbourhood);
+    this.neighbourhoodAt[seat] = NEIGHBOURHOOD_NUMBERS.get(job.neighbourhood)!;
     this.latestIn[word] = Math.max(this.latestIn[word] ?? 0, this.timeAt[seat]);
     this.topCentsIn[word] = Math.max(this.topCentsIn[word] ?? 0, this.centsAt[seat]);
     this.seatOf.set(job.id, seat);
     const owner = job.business.ownerUserId;
     this.seatsOfOwner.set(owner, (this.seatsOfOwner.get(owner) ?? new Set<number>()).add(seat));
-    this.mark(seat, job, true);
+    this.mark(seat, true);
   }
 
   remove(id: string): void {
     const seat = this.seatOf.get(id);
     if (seat === undefined) return;
-    const job = this.jobAt[seat]!;
-    this.mark(seat, job, false);
-    this.seatsOfOwner.get(job.business.ownerUserId)?.delete(seat);
+    this.mark(seat, false);
+    this.seatsOfOwner.get(this.jobAt[seat]!.ownerId)?.delete(seat);
     this.seatOf.delete(id);
     this.jobAt[seat] = undefined;
     this.vacant.push(seat);
@@ -69,13 +69,30 @@ export class Seating {
   }
 
   inNeighbourhood(code: string): Bits {
-    return this.table.row(this.neighbourhoodRows + NEIGHBOURHOOD_CODES.indexOf(code));
+    return this.table.row(this.neighbourhoodRows + NEIGHBOURHOOD_NUMBERS.get(code)!);
   }
 
-  private mark(seat: number, job: ListedJob, on: boolean): void {
+  /** How many of `seats`, which are `size` in all, lie in each neighbourhood. */
+  tallyByNeighbourhood(seats: Bits, size: number): number[] {
+    // When they are most of the index, it is quicker to take away the others.
+    const most = 2 * size > this.seatOf.size;
+    const tally = this.takenByNeighbourhood.map((taken) => (most ? taken : 0));
+    const visited = most ? subtract(this.table.borrow(), this.table.row(this.takenRow), seats) : seats;
+    const step = most ? -1 : 1;
+    const { neighbourhoodAt } = this;
+    for (let word = 0; word < visited.length; word++) {
+      for (let ones = visited[word]!; ones !== 0; ones &= ones - 1)
+        tally[neighbourhoodAt[firstSeat(word, ones)]!]! += step;
+    }
+    return tally;
+  }
+
+  private mark(seat: number, on: boolean): void {
+    const job = this.jobAt[seat]!;
     setBit(this.table.row(this.takenRow), seat, on);
     setBit(this.ofType(job.type), seat, on);
     setBit(this.inNeighbourhood(job.neighbourhood), seat, on);
+    this.takenByNeighbourhood[this.neighbourhoodAt[seat]!]! += on ? 1 : -1;
     this.fits.mark(seat, on);
     this.starts.mark(seat, on);
   }

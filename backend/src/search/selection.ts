@@ -1,16 +1,16 @@
 import { type Facets, type JobFilters, START_PRESETS } from '../../../domain/api/adverts';
 import { neighbourhoodsIn } from '../../../domain/areas';
-import { NEIGHBOURHOODS } from '../../../domain/barcelona';
+import { DISTRICTS, NEIGHBOURHOODS } from '../../../domain/barcelona';
 import { JOB_TYPES } from '../../../domain/jobTypes';
 import { WEEK_DAYS } from '../../../domain/week';
-import { addAll, type Bits, countShared, firstSeat, intersect } from './bits';
+import { type Bits, countShared, intersect, unite } from './bits';
+import { byArea, byDay, byPreset, byType } from './facetJson';
 import type { FreeTime } from './fitSets';
 import type { Seating } from './seating';
 import { ANY_DAY, ANY_START, type StartRange, toStartRange } from './startSets';
 
-const PRESET_RANGES = Object.entries(START_PRESETS).map(
-  ([name, bounds]) => [name, toStartRange(bounds)] as const,
-);
+const PRESET_RANGES = Object.values(START_PRESETS).map(toStartRange);
+const MEMBERS = new Map([...NEIGHBOURHOODS, ...DISTRICTS].map(({ code }) => [code, neighbourhoodsIn(code)]));
 
 /** The adverts that pass each filter of one search. A filter that is not in use has no set. */
 export class Selection {
@@ -36,7 +36,7 @@ export class Selection {
     const range = toStartRange(filters);
     seating.table.reclaim();
     this.visible = seating.allExcept(hiddenOwners);
-    this.fitting = freeTime ? seating.fits.fitting(this.visible, freeTime) : seating.table.borrow();
+    this.fitting = freeTime ? seating.fits.fitting(this.visible, freeTime) : seating.table.borrow().fill(0);
     this.days = day?.length ? day : [ANY_DAY];
     this.startsByDay = WEEK_DAYS.map((each) => seating.starts.on(each, range));
     const chosenStarts = day?.length ? day.map((each) => this.startsByDay[each]!) : this.startsByDay;
@@ -44,15 +44,16 @@ export class Selection {
     if (day?.length || startFrom || startTo) this.when = this.anyOf(chosenStarts);
     if (type?.length) this.what = this.anyOf(type.map((each) => seating.ofType(each)));
     if (neighbourhood?.length) {
-      const chosen = new Set(neighbourhood.flatMap(neighbourhoodsIn));
-      this.where = this.anyOf([...chosen].map(({ code }) => seating.inNeighbourhood(code)));
+      const chosen = neighbourhood.flatMap((area) => MEMBERS.get(area)!);
+      this.where = this.anyOf(chosen.map(({ code }) => seating.inNeighbourhood(code)));
     }
     if (filters.fitsMe) this.fit = this.fitting;
     this.matches = this.allOf(this.when, this.where, this.what, this.fit);
     this.total = countShared(this.matches, this.matches);
   }
 
-  facets(): Facets {
+  /** The JSON of `Facets`. */
+  facetsJson(): string {
     const { when, where, what, fit, seating } = this;
     const anyTime = when ? this.allOf(where, what, fit) : this.matches;
     const anywhere = where ? this.allOf(when, what, fit) : this.matches;
@@ -60,37 +61,21 @@ export class Selection {
     const anyFit = fit ? this.allOf(when, where, what) : this.matches;
     const startingIn = (range: StartRange) =>
       countShared(anyTime, this.anyOf(this.days.map((day) => seating.starts.on(day, range))));
-    return {
-      day: Object.fromEntries(this.startsByDay.map((starts, day) => [day, countShared(anyTime, starts)])),
-      type: Object.fromEntries(JOB_TYPES.map((type) => [type, countShared(anyType, seating.ofType(type))])),
-      neighbourhood: this.countByArea(anywhere),
-      start: Object.fromEntries(PRESET_RANGES.map(([name, range]) => [name, startingIn(range)])),
-      fitsMe: countShared(anyFit, this.fitting),
-      without: {
-        day: when ? countShared(anyTime, this.anyOf(this.startsByDay)) : this.total,
-        start: when ? startingIn(ANY_START) : this.total,
-        neighbourhood: this.count(anywhere),
-        type: this.count(anyType),
-        fitsMe: this.count(anyFit),
-        all: this.count(this.visible),
-      },
+    const without: Facets['without'] = {
+      day: when ? countShared(anyTime, this.anyOf(this.startsByDay)) : this.total,
+      start: when ? startingIn(ANY_START) : this.total,
+      neighbourhood: this.count(anywhere),
+      type: this.count(anyType),
+      fitsMe: this.count(anyFit),
+      all: this.count(this.visible),
     };
-  }
-
-  private countByArea(seats: Bits): Facets['neighbourhood'] {
-    const { neighbourhoodAt } = this.seating;
-    const tally = new Int32Array(NEIGHBOURHOODS.length);
-    for (let word = 0; word < seats.length; word++) {
-      for (let ones = seats[word]!; ones !== 0; ones &= ones - 1)
-        tally[neighbourhoodAt[firstSeat(word, ones)]!]!++;
-    }
-    const counts: Record<string, number> = {};
-    NEIGHBOURHOODS.forEach(({ code, district }, at) => {
-      if (!tally[at]) return;
-      counts[code] = tally[at];
-      counts[district] = (counts[district] ?? 0) + tally[at];
-    });
-    return counts;
+    return (
+      `{"day":${byDay(this.startsByDay.map((starts) => countShared(anyTime, starts)))},` +
+      `"type":${byType(JOB_TYPES.map((type) => countShared(anyType, seating.ofType(type))))},` +
+      `"neighbourhood":${byArea(seating.tallyByNeighbourhood(anywhere, without.neighbourhood))},` +
+      `"start":${byPreset(PRESET_RANGES.map(startingIn))},` +
+      `"fitsMe":${countShared(anyFit, this.fitting)},"without":${JSON.stringify(without)}}`
+    );
   }
 
   private count(seats: Bits): number {
@@ -98,7 +83,7 @@ export class Selection {
   }
 
   private anyOf(sets: Bits[]): Bits {
-    return sets.length === 1 ? sets[0]! : addAll(this.seating.table.borrow(), sets);
+    return sets.length === 1 ? sets[0]! : unite(this.seating.table.borrow(), sets);
   }
 
   private allOf(...sets: (Bits | undefined)[]): Bits {

@@ -1,6 +1,6 @@
 import { START_PRESETS } from '../../../domain/api/adverts';
 import { DAY_MINUTES, toMinutes, WEEK_DAYS } from '../../../domain/week';
-import { addAll, type Bits, type BitTable, forEachSeat, setBit } from './bits';
+import { type Bits, type BitTable, forEachSeat, setBit, unite } from './bits';
 import type { WeekSpans } from './listedJob';
 
 /** Inclusive bounds on a shift's start, in minutes of the day. */
@@ -65,12 +65,12 @@ export class StartSets {
       parts.push(inside ? this.kept(day, row) : this.checkEach(this.kept(day, row), day, range));
       minute = to + 1;
     }
-    return parts.length === 1 ? parts[0]! : addAll(this.table.borrow(), parts);
+    return parts.length === 1 ? parts[0]! : unite(this.table.borrow(), parts);
   }
 
   /** For a quarter of an hour that the range cuts through. */
   private checkEach(candidates: Bits, day: number, { from, to }: StartRange): Bits {
-    const found = this.table.borrow();
+    const found = this.table.borrow().fill(0);
     const isWantedStart = (minute: number, at: number) =>
       at % 2 === 0 &&
       (day === ANY_DAY || day === Math.floor(minute / DAY_MINUTES)) &&

@@ -1,4 +1,4 @@
-import type { JobFilters, JobPage, JobSort } from '../../../domain/api/adverts';
+import type { JobFilters, JobSort } from '../../../domain/api/adverts';
 import { Problem } from '../../../domain/problem';
 import type { Context } from '../context';
 import { encodeCursor } from '../db/paging';
@@ -13,7 +13,8 @@ export type JobRequest = JobFilters & {
 export function prepareJobSearch(context: Context) {
   const readSeeker = prepareSeekerReads(context);
 
-  return async function searchJobs(claims: Claims, request: JobRequest): Promise<JobPage> {
+  /** Gives the JSON of a `JobPage`. */
+  return async function searchJobs(claims: Claims, request: JobRequest): Promise<string> {
     const { cursor, sort = 'fit', startFrom, startTo } = request;
     const seeker = await readSeeker(claims);
     if (!seeker) throw new Problem('unauthenticated');
@@ -21,16 +22,13 @@ export function prepareJobSearch(context: Context) {
     if (cursor && cursor[0] !== sort) throw new Problem('bad_cursor', 'cursor');
 
     const after = cursor && { rank: cursor[1], time: cursor[2], id: cursor[3] };
-    const { items, next, total, facets } = await context.search.find(
+    const { itemsJson, next, total, facetsJson } = await context.search.find(
       seeker.revision,
       { ...request, sort, after },
       seeker,
     );
-    return {
-      items,
-      nextCursor: next ? encodeCursor([sort, next.rank, next.time, next.id]) : null,
-      total,
-      facets,
-    };
+    const nextCursor = next ? `"${encodeCursor([sort, next.rank, next.time, next.id])}"` : null;
+    const facets = facetsJson ? `,"facets":${facetsJson}` : '';
+    return `{"items":[${itemsJson.join()}],"nextCursor":${nextCursor},"total":${total}${facets}}`;
   };
 }
