@@ -172,7 +172,7 @@ test('a new process loads every live advert, however many batches that takes', a
   const fresh = await (await openSearch(db)).find(0, { sort: 'newest', limit: 20 }, nobody);
   assert.equal(fresh.total, 2101);
   assert.deepEqual(
-    fresh.items.map((job) => job.id),
+    fresh.itemsJson.map((json) => JSON.parse(json).id),
     (await search('sort=newest')).items.map((job) => job.id),
   );
 });
