@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import type { Me } from '@/domain/api/accounts';
 import type { Problem } from '@/domain/problem';
@@ -11,9 +11,14 @@ import { useT } from '@/lib/i18n';
 import { showDone } from '@/lib/toast';
 
 import type { FieldsProps } from './formParts';
-import { SetupStep, type StepName } from './SetupStep';
+import { SetupStep, StepHeading, type StepName } from './SetupStep';
 
-export type Step<Values> = { name: StepName; rules: Rules; Fields: ComponentType<FieldsProps<Values>> };
+export type PageProps<Values> = FieldsProps<Values> & { heading: ReactNode };
+
+/** `Fields` go under the step's heading. A `Page` scrolls by itself, and places the heading. */
+export type Step<Values> = { name: StepName; rules: Rules } & (
+  { Fields: ComponentType<FieldsProps<Values>> } | { Page: ComponentType<PageProps<Values>> }
+);
 
 type Props<Values, R extends Rules> = {
   blank: Values;
@@ -66,16 +71,25 @@ export function SetupForm<Values extends object, R extends Rules>(props: Props<V
     else reveal(result.problems[0]);
   }
 
+  const heading = <StepHeading name={current.name} step={step} steps={steps.length} />;
+  const fields = { values, form, onChange };
   return (
     <SetupStep
-      name={current.name}
+      scroll={'Fields' in current}
       step={step}
       steps={steps.length}
       busy={submit.busy}
       onStep={setStep}
       onNext={next}
     >
-      <current.Fields values={values} form={form} onChange={onChange} />
+      {'Fields' in current ? (
+        <>
+          {heading}
+          <current.Fields {...fields} />
+        </>
+      ) : (
+        <current.Page {...fields} heading={heading} />
+      )}
     </SetupStep>
   );
 }

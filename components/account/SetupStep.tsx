@@ -15,18 +15,36 @@ import { LeaveButtons } from './LeaveButtons';
 
 export type StepName = 'aboutYou' | 'yourWeek' | 'documents' | 'yourBusiness' | 'whereabouts';
 
-type Props = {
-  name: StepName;
+type Progress = {
   /** Counted from 0. */
   step: number;
   steps: number;
+};
+
+export function StepHeading({ name, step, steps }: Progress & { name: StepName }) {
+  const t = useT();
+  return (
+    <View style={styles.words}>
+      <Txt kind="label" color={colors.brand}>
+        {t('account.step', { step: step + 1, steps })}
+      </Txt>
+      <Txt kind="page" role="heading">
+        {t(`account.${name}`)}
+      </Txt>
+      <Txt color={colors.secondary}>{t(`account.${name}Text`)}</Txt>
+    </View>
+  );
+}
+
+type Props = Progress & {
+  scroll: boolean;
   busy: boolean;
   onStep: (step: number) => void;
   onNext: () => void;
   children: ReactNode;
 };
 
-export function SetupStep({ name, step, steps, busy, onStep, onNext, children }: Props) {
+export function SetupStep({ step, steps, scroll, busy, onStep, onNext, children }: Props) {
   const t = useT();
   const online = useOnline();
   const uploading = useUploading();
@@ -66,16 +84,7 @@ export function SetupStep({ name, step, steps, busy, onStep, onNext, children }:
     />
   );
   return (
-    <Screen key={step} header={header} footer={footer}>
-      <View style={styles.words}>
-        <Txt kind="label" color={colors.brand}>
-          {t('account.step', { step: step + 1, steps })}
-        </Txt>
-        <Txt kind="page" role="heading">
-          {t(`account.${name}`)}
-        </Txt>
-        <Txt color={colors.secondary}>{t(`account.${name}Text`)}</Txt>
-      </View>
+    <Screen key={step} scroll={scroll} header={header} footer={footer}>
       {children}
       {step === 0 && <LeaveButtons quiet />}
     </Screen>

@@ -1,11 +1,10 @@
 import { AvailabilityGrid } from '@/components/availability/AvailabilityGrid';
-import { FieldError } from '@/components/ui/FieldError';
 import { studentDetailRules, studentFileRules, studentRules } from '@/domain/accountRules';
 import type { WeekRange } from '@/domain/week';
 import { submitStudent } from '@/services/account';
 
-import { bindFields, type FieldsProps } from './formParts';
-import { SetupForm } from './SetupForm';
+import { bindFields } from './formParts';
+import { type PageProps, SetupForm } from './SetupForm';
 import {
   StudentDetailFields,
   type StudentDetails,
@@ -18,15 +17,9 @@ type Values = StudentDetails & StudentFiles & { availability: WeekRange[] };
 
 const blank: Values = { name: '', university: '', course: '', neighbourhood: null, availability: [] };
 
-function WeekField(props: FieldsProps<Values>) {
-  const { error, ...grid } = bindFields(props).choice('availability');
-  return (
-    <>
-      <FieldError message={error} />
-      <AvailabilityGrid {...grid} />
-    </>
-  );
-}
+const WeekPage = ({ heading, ...fields }: PageProps<Values>) => (
+  <AvailabilityGrid {...bindFields(fields).choice('availability')} heading={heading} />
+);
 
 export function StudentSetup() {
   return (
@@ -35,7 +28,7 @@ export function StudentSetup() {
       rules={studentRules}
       steps={[
         { name: 'aboutYou', rules: studentDetailRules, Fields: StudentDetailFields },
-        { name: 'yourWeek', rules: { availability: studentRules.availability }, Fields: WeekField },
+        { name: 'yourWeek', rules: { availability: studentRules.availability }, Page: WeekPage },
         { name: 'documents', rules: studentFileRules, Fields: StudentFileFields },
       ]}
       toInput={withFileKeys}

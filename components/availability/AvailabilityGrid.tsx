@@ -1,19 +1,7 @@
-import type { WeekRange } from '@/domain/week';
+import { WeekEditor, type WeekEditorProps } from './WeekEditor';
+import { WeekPicture, type WeekPictureProps } from './WeekPicture';
 
-import { WeekEditor } from './WeekEditor';
-import { WeekPicture } from './WeekPicture';
-
-type Props = {
-  value: readonly WeekRange[];
-  /** Without it the grid is a small picture, with any `shifts` laid over it. */
-  onChange?: (week: WeekRange[]) => void;
-  shifts?: readonly WeekRange[];
-};
-
-export function AvailabilityGrid({ value, onChange, shifts }: Props) {
-  return onChange ? (
-    <WeekEditor value={value} onChange={onChange} />
-  ) : (
-    <WeekPicture value={value} shifts={shifts} />
-  );
+/** With `onChange`, an editor that fills the screen. Without it, a small picture with any `shifts` laid over it. */
+export function AvailabilityGrid(props: WeekEditorProps | WeekPictureProps) {
+  return 'onChange' in props ? <WeekEditor {...props} /> : <WeekPicture {...props} />;
 }

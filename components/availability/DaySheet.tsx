@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipRow } from '@/components/jobs/ChipRow';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -62,10 +61,12 @@ export function DaySheet({ day, week, onChange, onClose }: Props) {
   const [from, setFrom] = useState(18);
   const [until, setUntil] = useState(26);
   const [targets, setTargets] = useState<number[]>([]);
+  const ranges = rangesOn(week, day);
   const added = { day, start: slotStart(from), end: slotStart(until) };
   return (
     <Sheet open title={words.day(day)} onClose={onClose}>
-      {rangesOn(week, day).map((range) => (
+      {ranges.length === 0 && <Txt color={colors.muted}>{t('jobs.grid.notFree')}</Txt>}
+      {ranges.map((range) => (
         <View key={range.start} style={styles.line}>
           <Txt kind="heading" color={colors.brand} style={styles.grow}>
             {words.times(range)}
@@ -77,13 +78,25 @@ export function DaySheet({ day, week, onChange, onClose }: Props) {
           />
         </View>
       ))}
-      <SlotStepper label={t('jobs.grid.from')} slot={from} min={0} max={until - 1} onChange={setFrom} />
+      <SlotStepper
+        label={t('jobs.grid.from')}
+        slot={from}
+        min={0}
+        max={SLOTS_PER_DAY - 1}
+        onChange={(slot) => {
+          setFrom(slot);
+          setUntil(Math.max(until, slot + 1));
+        }}
+      />
       <SlotStepper
         label={t('jobs.grid.until')}
         slot={until}
-        min={from + 1}
+        min={1}
         max={SLOTS_PER_DAY}
-        onChange={setUntil}
+        onChange={(slot) => {
+          setUntil(slot);
+          setFrom(Math.min(from, slot - 1));
+        }}
       />
       <Button
         kind="outlined"
@@ -91,7 +104,7 @@ export function DaySheet({ day, week, onChange, onClose }: Props) {
         onPress={() => onChange(addRanges(week, [added]))}
       />
       <Txt kind="heading">{t('jobs.grid.copyTo')}</Txt>
-      <ChipRow>
+      <View style={styles.targets}>
         {WEEK_DAYS.filter((other) => other !== day).map((other) => (
           <Chip
             key={other}
@@ -102,7 +115,7 @@ export function DaySheet({ day, week, onChange, onClose }: Props) {
             onPress={() => setTargets(toggled(targets, other))}
           />
         ))}
-      </ChipRow>
+      </View>
       <Button
         icon="copy-outline"
         label={t('jobs.grid.copy')}
@@ -118,6 +131,7 @@ export function DaySheet({ day, week, onChange, onClose }: Props) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  target: { flexGrow: 1, paddingHorizontal: space.xs },
+  targets: { flexDirection: 'row', gap: 3 },
+  target: { flex: 1, paddingHorizontal: 0 },
   grow: { flex: 1 },
 });

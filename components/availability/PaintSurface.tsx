@@ -9,15 +9,18 @@ import { WEEK_DAYS, type WeekRange } from '@/domain/week';
 
 import { useScrollLock } from './dragScrolling';
 import { SLOT_HEIGHT, SlotCell } from './SlotCell';
+import type { GridScroll } from './useGridScroll';
 import { usePainting } from './usePainting';
 
-type Props = { value: readonly WeekRange[]; onChange: (week: WeekRange[]) => void };
+type Props = { value: readonly WeekRange[]; scroll: GridScroll; onChange: (week: WeekRange[]) => void };
 
 /** Hidden from screen readers, which edit the same week through the list of days. */
-export function PaintSurface({ value, onChange }: Props) {
+export function PaintSurface({ value, scroll, onChange }: Props) {
   const surface = useRef<View>(null);
   const [width, setWidth] = useState(1);
-  const { stroke, gesture } = usePainting(width, (from, to) => onChange(paintStroke(value, from, to)));
+  const { stroke, gesture } = usePainting(width, scroll, (from, to) =>
+    onChange(paintStroke(value, from, to)),
+  );
   useScrollLock(surface, stroke !== null);
   const week = stroke ? paintStroke(value, stroke.from, stroke.to) : value;
   return (
@@ -39,8 +42,8 @@ export function PaintSurface({ value, onChange }: Props) {
         </View>
       </GestureDetector>
       {stroke && (
-        // The finger covers the cell, so its times float above it.
-        <View style={[styles.readout, { top: (stroke.to.slot - 4) * SLOT_HEIGHT }]}>
+        // The finger covers the cell, so its times float above it, or below it under the pinned bar.
+        <View style={[styles.readout, { top: (stroke.to.slot + (stroke.nearTop ? 3 : -3)) * SLOT_HEIGHT }]}>
           <Txt kind="label" color={colors.onDark}>
             {slotStart(Math.min(stroke.from.slot, stroke.to.slot))}–
             {slotStart(Math.max(stroke.from.slot, stroke.to.slot) + 1)}

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { type Cell, slotStart } from '@/domain/slots';
 
-export const SLOT_HEIGHT = 16;
+/** The smallest target that WCAG 2.2 allows. */
+export const SLOT_HEIGHT = 24;
 
 export const SlotCell = memo(function SlotCell({ day, slot, free }: Cell & { free: boolean }) {
   return (

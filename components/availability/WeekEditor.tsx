@@ -1,33 +1,43 @@
-import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChipRow } from '@/components/jobs/ChipRow';
-import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Txt } from '@/components/ui/Txt';
 import { colors, corner, space, TOUCH_TARGET } from '@/constants/theme';
 import { findClashes } from '@/domain/fit';
-import { addRanges, rangesOn, removeRanges, WEEK_PRESETS } from '@/domain/slots';
-import { WEEK_DAYS, type WeekRange } from '@/domain/week';
+import { addRanges, removeRanges, WEEK_PRESETS } from '@/domain/slots';
+import type { WeekRange } from '@/domain/week';
 import { useWeekWords } from '@/hooks/useWeekWords';
 import { useT } from '@/lib/i18n';
 
+import { DayList } from './DayList';
 import { DaySheet } from './DaySheet';
-import { GridFrame } from './GridFrame';
+import { DayHeadings, HourRows } from './GridFrame';
 import { PaintSurface } from './PaintSurface';
 import { SLOT_HEIGHT } from './SlotCell';
+import { GRID_MARGIN, useGridScroll } from './useGridScroll';
 
-type Props = { value: readonly WeekRange[]; onChange: (week: WeekRange[]) => void };
+export type WeekEditorProps = {
+  value: readonly WeekRange[];
+  onChange: (week: WeekRange[]) => void;
+  error?: string;
+  /** Scrolls away above the presets. */
+  heading?: ReactNode;
+};
 
 const PRESETS = Object.keys(WEEK_PRESETS) as (keyof typeof WEEK_PRESETS)[];
 
-export function WeekEditor({ value, onChange }: Props) {
+/** The grid is taller than a phone, so it scrolls by itself, under its pinned total, Undo and day names. */
+export function WeekEditor({ value, onChange, error, heading }: WeekEditorProps) {
   const t = useT();
   const words = useWeekWords();
   const [past, setPast] = useState<WeekRange[][]>([]);
   const [openDay, setOpenDay] = useState<number | null>(null);
+  const { scroller, scroll, measure, onScroll } = useGridScroll();
 
   const change = (week: WeekRange[]) => {
     setPast([...past, [...value]]);
@@ -39,103 +49,102 @@ export function WeekEditor({ value, onChange }: Props) {
   };
 
   return (
-    <View style={styles.editor}>
-      <ChipRow>
-        {PRESETS.map((name) => {
-          const chosen = findClashes(WEEK_PRESETS[name], value).length === 0;
-          return (
-            <Chip
-              key={name}
-              label={t(`jobs.grid.presets.${name}`)}
-              chosen={chosen}
-              style={styles.preset}
-              onPress={() => change((chosen ? removeRanges : addRanges)(value, WEEK_PRESETS[name]))}
-            />
-          );
-        })}
-      </ChipRow>
-      <Card style={styles.card}>
-        <View style={styles.line}>
-          <Txt kind="heading" aria-live="polite" style={styles.grow}>
-            {t('jobs.grid.total', { hours: words.hours(value) })}
+    <>
+      <ScrollView
+        ref={scroller}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        onLayout={(event) => measure('window', event)}
+        stickyHeaderIndices={[1]}
+        showsVerticalScrollIndicator={false}
+      >
+        <View style={styles.intro} onLayout={(event) => measure('intro', event)}>
+          {heading}
+          <ChipRow>
+            {PRESETS.map((name) => {
+              const chosen = findClashes(WEEK_PRESETS[name], value).length === 0;
+              return (
+                <Chip
+                  key={name}
+                  label={t(`jobs.grid.presets.${name}`)}
+                  chosen={chosen}
+                  style={styles.preset}
+                  onPress={() => change((chosen ? removeRanges : addRanges)(value, WEEK_PRESETS[name]))}
+                />
+              );
+            })}
+          </ChipRow>
+          <Txt kind="caption" color={colors.muted}>
+            {t('jobs.grid.hint')}
           </Txt>
-          <IconButton
-            icon="arrow-undo-outline"
-            label={t('jobs.grid.undo')}
-            disabled={past.length === 0}
-            onPress={undo}
-          />
-          <IconButton
-            icon="trash-outline"
-            label={t('jobs.grid.clear')}
-            disabled={value.length === 0}
-            onPress={() => change([])}
+        </View>
+        <View style={[styles.band, styles.pinned]} onLayout={(event) => measure('pinned', event)}>
+          <View style={styles.tools}>
+            <View style={styles.total}>
+              <Txt kind="heading" aria-live="polite" maxFontSizeMultiplier={1.3}>
+                {t('jobs.grid.total', { hours: words.hours(value) })}
+              </Txt>
+            </View>
+            <IconButton
+              icon="arrow-undo-outline"
+              label={t('jobs.grid.undo')}
+              disabled={past.length === 0}
+              onPress={undo}
+            />
+            <IconButton
+              icon="trash-outline"
+              label={t('jobs.grid.clear')}
+              disabled={value.length === 0}
+              onPress={() => change([])}
+            />
+          </View>
+          <FieldError message={error} />
+          <DayHeadings
+            heading={(day) => (
+              <Pressable
+                role="button"
+                aria-label={t('jobs.grid.editDay', { day: words.day(day) })}
+                onPress={() => setOpenDay(day)}
+                style={({ pressed }) => [styles.day, pressed && styles.pressed]}
+              >
+                <Txt kind="tiny" color={colors.brand} maxFontSizeMultiplier={1.2}>
+                  {words.dayShort(day)}
+                </Txt>
+                <Icon name="chevron-down" size={12} color={colors.brand} />
+              </Pressable>
+            )}
           />
         </View>
-        <Txt kind="caption" color={colors.muted}>
-          {t('jobs.grid.hint')}
-        </Txt>
-        <GridFrame
-          slotHeight={SLOT_HEIGHT}
-          slotsPerLabel={2}
-          dayHeading={(day) => (
-            <Pressable
-              role="button"
-              aria-label={t('jobs.grid.editDay', { day: words.day(day) })}
-              onPress={() => setOpenDay(day)}
-              style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
-            >
-              <Txt kind="tiny" color={colors.brand} maxFontSizeMultiplier={1.2}>
-                {words.dayShort(day)}
-              </Txt>
-              <Icon name="chevron-down" size={12} color={colors.brand} />
-            </Pressable>
-          )}
-        >
-          <PaintSurface value={value} onChange={change} />
-        </GridFrame>
-      </Card>
-      <Card style={styles.list}>
-        {WEEK_DAYS.map((day) => {
-          const times = rangesOn(value, day).map(words.times).join(', ') || t('jobs.grid.notFree');
-          return (
-            <Pressable
-              key={day}
-              role="button"
-              aria-label={`${words.day(day)}: ${times}`}
-              onPress={() => setOpenDay(day)}
-              style={({ pressed }) => [styles.line, styles.day, pressed && styles.pressed]}
-            >
-              <Txt kind="strong">{words.day(day)}</Txt>
-              <Txt kind="small" color={colors.secondary} style={[styles.grow, styles.times]}>
-                {times}
-              </Txt>
-              <Icon name="chevron-forward" size={16} color={colors.muted} />
-            </Pressable>
-          );
-        })}
-      </Card>
+        <View style={styles.band}>
+          <HourRows slotHeight={SLOT_HEIGHT} slotsPerLabel={2} margin={GRID_MARGIN}>
+            <PaintSurface value={value} scroll={scroll} onChange={change} />
+          </HourRows>
+        </View>
+        <View style={styles.list}>
+          <DayList week={value} onOpen={setOpenDay} />
+        </View>
+      </ScrollView>
       {openDay !== null && (
         <DaySheet day={openDay} week={value} onChange={change} onClose={() => setOpenDay(null)} />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  editor: { gap: space.md },
+  intro: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.md },
   preset: { flexBasis: '45%', flexGrow: 1, paddingHorizontal: space.xs },
-  card: { gap: space.sm, padding: space.md },
-  list: { gap: 0, padding: space.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  grow: { flex: 1 },
-  heading: {
-    minHeight: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: corner.chip,
+  // From edge to edge, which leaves each day the widest column.
+  band: {
+    paddingHorizontal: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
   },
-  day: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md, borderRadius: corner.control },
-  times: { textAlign: 'right' },
+  pinned: { paddingTop: space.sm, borderTopWidth: 1 },
+  tools: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.sm },
+  total: { flex: 1 },
+  day: { minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: corner.chip },
   pressed: { backgroundColor: colors.field },
+  list: { padding: space.gutter },
 });

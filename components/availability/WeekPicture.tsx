@@ -9,9 +9,9 @@ import { GRID_START, SLOT_MINUTES, toMinutes, WEEK_DAYS, type WeekRange } from '
 import { useWeekWords } from '@/hooks/useWeekWords';
 import { useT } from '@/lib/i18n';
 
-import { GridFrame } from './GridFrame';
+import { DayHeadings, HourRows } from './GridFrame';
 
-type Props = { value: readonly WeekRange[]; shifts?: readonly WeekRange[] };
+export type WeekPictureProps = { value: readonly WeekRange[]; shifts?: readonly WeekRange[] };
 
 const SLOT_HEIGHT = 7;
 
@@ -31,7 +31,7 @@ function Blocks({ ranges, look }: { ranges: WeekRange[]; look: StyleProp<ViewSty
   ));
 }
 
-export function WeekPicture({ value, shifts = [] }: Props) {
+export function WeekPicture({ value, shifts = [] }: WeekPictureProps) {
   const t = useT();
   const words = useWeekWords();
   const layers = [
@@ -43,16 +43,15 @@ export function WeekPicture({ value, shifts = [] }: Props) {
     .map(({ name, ranges }) => `${name}: ${ranges.map(words.range).join(', ')}`)
     .join('. ');
   return (
-    <View accessible role="img" aria-label={spoken} testID="week-picture" style={styles.picture}>
-      <GridFrame
-        slotHeight={SLOT_HEIGHT}
-        slotsPerLabel={4}
-        dayHeading={(day) => (
-          <Txt kind="tiny" center color={colors.secondary} maxFontSizeMultiplier={1.2}>
+    <View accessible role="img" aria-label={spoken} testID="week-picture">
+      <DayHeadings
+        heading={(day) => (
+          <Txt kind="tiny" center color={colors.secondary} maxFontSizeMultiplier={1.1}>
             {words.dayShort(day)}
           </Txt>
         )}
-      >
+      />
+      <HourRows slotHeight={SLOT_HEIGHT} slotsPerLabel={4} margin={space.sm}>
         <View style={styles.days}>
           {WEEK_DAYS.map((day) => (
             <View key={day} style={styles.day}>
@@ -62,7 +61,7 @@ export function WeekPicture({ value, shifts = [] }: Props) {
             </View>
           ))}
         </View>
-      </GridFrame>
+      </HourRows>
       <View style={styles.legend}>
         {layers.map(({ name, look }) => (
           <View key={name} style={styles.key}>
@@ -78,7 +77,6 @@ export function WeekPicture({ value, shifts = [] }: Props) {
 }
 
 const styles = StyleSheet.create({
-  picture: { gap: space.sm },
   days: { flex: 1, flexDirection: 'row' },
   day: { flex: 1, marginHorizontal: 1, borderRadius: corner.tag, backgroundColor: colors.field },
   block: { position: 'absolute', left: 0, right: 0, borderRadius: 4 },
