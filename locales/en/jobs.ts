@@ -3,7 +3,7 @@ export const jobs = {
   remove: 'Remove %{name}',
   savedAt: 'Last updated: %{when}',
   nextWeek: 'Next %{day}',
-  moreShifts: '+%{count} more',
+  moreShifts: '+%{count}\u00a0more',
   hoursAWeek: '%{hours} a week',
   fit: { whole: 'Fits your week', part: '%{percent}% fit', fits: '%{day} fits', clash: '%{day} clashes' },
   filters: {
@@ -63,8 +63,6 @@ export const jobs = {
     title: 'My availability',
     edit: 'Edit my availability',
     save: 'Save availability',
-    discardTitle: 'Discard your changes?',
-    discard: 'Discard',
     free: 'Free',
     shift: 'Shift',
     clash: 'Clash',
