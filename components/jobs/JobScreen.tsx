@@ -5,9 +5,7 @@ import { EmptyView } from '@/components/ui/EmptyView';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { Txt } from '@/components/ui/Txt';
 import { jobLooks } from '@/constants/jobLooks';
-import { colors } from '@/constants/theme';
 import { useJob } from '@/hooks/useJobs';
 import { useMe } from '@/hooks/useMe';
 import { goBack } from '@/lib/goBack';
@@ -16,6 +14,7 @@ import { useT } from '@/lib/i18n';
 
 import { Freshness } from './Freshness';
 import { JobFacts } from './JobFacts';
+import { JobHero } from './JobHero';
 import { JobStory } from './JobStory';
 import { ShiftsCard } from './ShiftsCard';
 
@@ -37,31 +36,19 @@ export function JobScreen({ id }: { id: string }) {
   }
   if (!job) return <Screen header={<TopBar />}>{story}</Screen>;
 
-  const { emoji, hue } = jobLooks[job.type];
+  const { name, ownerUserId } = job.business;
+  // A deleted business has no name, and nobody left to report or block.
+  const safety = name ? (
+    <SafetyMenu onDark name={name} target={{ targetUserId: ownerUserId, advertId: job.id }} />
+  ) : undefined;
   return (
     <Screen
       header={
-        <TopBar
-          fill={hue}
-          title={t(`common.jobType.${job.type}`)}
-          action={
-            <SafetyMenu
-              onDark
-              name={job.business.name}
-              target={{ targetUserId: job.business.ownerUserId, advertId: job.id }}
-            />
-          }
-        >
-          <Txt kind="hero" role="heading" color={colors.onDark} maxFontSizeMultiplier={1.3}>
-            {emoji} {job.title}
-          </Txt>
-          <Txt kind="strong" color={colors.onDark} numberOfLines={1}>
-            {job.business.name}
-          </Txt>
-        </TopBar>
+        <TopBar fill={jobLooks[job.type].hue} title={t(`common.jobType.${job.type}`)} action={safety} />
       }
       footer={<ApplyBar job={job} />}
     >
+      <JobHero job={job} />
       <Freshness query={detail} />
       <JobFacts job={job} availability={availability} />
       <ShiftsCard shifts={job.shifts} availability={availability} />

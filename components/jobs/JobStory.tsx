@@ -13,19 +13,48 @@ import { useT } from '@/lib/i18n';
 
 import { JobMap } from './JobMap';
 
-/** The part of Job detail that a card's data lacks. */
-export function JobStory({ job }: { job: JobDetail }) {
+function Workplace({ job }: { job: JobDetail }) {
   const t = useT();
   const { business } = job;
   const photo = usePhoto(business.photoKey);
   const place = placeOf(job);
   return (
-    <>
-      <Card emoji="📝" title={t('jobs.detail.about')}>
-        <Txt selectable color={colors.secondary}>
-          {job.description}
+    <Card emoji="📍" title={t('jobs.detail.where')}>
+      <View style={styles.business}>
+        {photo ? (
+          <Image source={{ uri: photo }} accessibilityLabel={business.name} style={styles.photo} />
+        ) : (
+          <Avatar name={business.name} size={50} />
+        )}
+        <Txt kind="bar" style={styles.name}>
+          {business.name}
         </Txt>
-      </Card>
+      </View>
+      {business.neighbourhood !== job.neighbourhood && (
+        <Txt color={colors.secondary}>
+          {t('jobs.detail.elsewhere', { name: areaName(job.neighbourhood) })}
+        </Txt>
+      )}
+      <Txt selectable color={colors.secondary}>
+        {business.address}
+      </Txt>
+      {place && <JobMap place={place} />}
+    </Card>
+  );
+}
+
+/** The part of Job detail that a card's data lacks. A deleted business leaves no description or details. */
+export function JobStory({ job }: { job: JobDetail }) {
+  const t = useT();
+  return (
+    <>
+      {job.description ? (
+        <Card emoji="📝" title={t('jobs.detail.about')}>
+          <Txt selectable color={colors.secondary}>
+            {job.description}
+          </Txt>
+        </Card>
+      ) : null}
       {job.questions.length > 0 && (
         <Card emoji="💬" title={t('jobs.detail.questions')}>
           {job.questions.map((question, index) => (
@@ -35,27 +64,7 @@ export function JobStory({ job }: { job: JobDetail }) {
           ))}
         </Card>
       )}
-      <Card emoji="📍" title={t('jobs.detail.where')}>
-        <View style={styles.business}>
-          {photo ? (
-            <Image source={{ uri: photo }} accessibilityLabel={business.name} style={styles.photo} />
-          ) : (
-            <Avatar name={business.name} size={50} />
-          )}
-          <Txt kind="bar" style={styles.name}>
-            {business.name}
-          </Txt>
-        </View>
-        {business.neighbourhood !== job.neighbourhood && (
-          <Txt color={colors.secondary}>
-            {t('jobs.detail.elsewhere', { name: areaName(job.neighbourhood) })}
-          </Txt>
-        )}
-        <Txt selectable color={colors.secondary}>
-          {business.address}
-        </Txt>
-        {place && <JobMap place={place} />}
-      </Card>
+      {job.business.name ? <Workplace job={job} /> : null}
     </>
   );
 }
@@ -63,5 +72,5 @@ export function JobStory({ job }: { job: JobDetail }) {
 const styles = StyleSheet.create({
   business: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   photo: { width: 50, height: 50, borderRadius: 25 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -8,6 +8,7 @@ import { Txt } from '@/components/ui/Txt';
 import { colors } from '@/constants/theme';
 import { findClashes } from '@/domain/fit';
 import { limits } from '@/domain/limits';
+import { rangesOn } from '@/domain/slots';
 import { GRID_START, inWeekOrder, toMinutes, totalMinutes, type WeekRange } from '@/domain/week';
 import { useWeekWords } from '@/hooks/useWeekWords';
 import { useT } from '@/lib/i18n';
@@ -20,14 +21,13 @@ export function ShiftsCard({ shifts, availability }: Props) {
   const clashes = findClashes(shifts, availability).map((clash) =>
     t('jobs.detail.clash', { range: words.range(clash) }),
   );
+  const inOrder = [...shifts].sort(inWeekOrder);
+  const days = [...new Set(inOrder.map(({ day }) => day))].map(
+    (day) => `${words.day(day)} ${rangesOn(inOrder, day).map(words.times).join(', ')}`,
+  );
   return (
     <Card emoji="🗓️" title={t('jobs.detail.shifts')}>
-      <Txt color={colors.secondary}>
-        {[...shifts]
-          .sort(inWeekOrder)
-          .map((shift) => `${words.day(shift.day)} ${words.times(shift)}`)
-          .join('\n')}
-      </Txt>
+      <Txt color={colors.secondary}>{days.join('\n')}</Txt>
       {clashes.length === 0 ? (
         <Notice tone="done" text={t('jobs.detail.allFree')} />
       ) : (
