@@ -98,7 +98,6 @@ export function WeekEditor({ value, onChange, error, heading }: WeekEditorProps)
               onPress={() => change([])}
             />
           </View>
-          <FieldError message={error} />
           <DayHeadings
             heading={(day) => (
               <Pressable
@@ -124,6 +123,11 @@ export function WeekEditor({ value, onChange, error, heading }: WeekEditorProps)
           <DayList week={value} onOpen={setOpenDay} />
         </View>
       </ScrollView>
+      {error ? (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      ) : null}
       {openDay !== null && (
         <DaySheet day={openDay} week={value} onChange={change} onClose={() => setOpenDay(null)} />
       )}
@@ -146,5 +150,6 @@ const styles = StyleSheet.create({
   total: { flex: 1 },
   day: { minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: corner.chip },
   pressed: { backgroundColor: colors.field },
+  error: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
   list: { padding: space.gutter },
 });

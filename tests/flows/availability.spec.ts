@@ -108,7 +108,7 @@ test('Scenario 2: Friday until midnight reloads unchanged and fits a shift until
   await button(page, 'Edit my availability').click();
   await button(page, 'Clear the week').click();
   await button(page, 'Save availability').click();
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeInViewport();
   await button(page, 'Back').click();
   await expect(page.getByText('Discard your changes?')).toBeVisible();
   await button(page, 'Cancel').click();
