@@ -68,25 +68,33 @@ const foldedWords = (name: string) =>
     .split(/[^\p{L}\d]+/u)
     .filter(Boolean);
 
-function matches({ code, name }: District, typed: string[]): boolean {
+/** The area's official or everyday name that the query finds, if any. */
+function matchingName(code: string, query: string): string | undefined {
+  const typed = foldedWords(query).map((word) => ABBREVIATIONS.get(word) ?? word);
   const meaningful = typed.filter((word) => !FILLER_WORDS.has(word));
   const wanted = meaningful.length > 0 ? meaningful : typed;
   // Joined, so that "poblesec" and "poble nou" find "Poble-sec" and "Poblenou".
-  return [name, ...(otherNames[code] ?? [])].some((candidate) => {
+  return [areaName(code), ...(otherNames[code] ?? [])].find((candidate) => {
     const letters = foldedWords(candidate).join('');
     return wanted.every((word) => letters.includes(word));
   });
+}
+
+/** Adds the everyday name when only that explains the match, as with "born". */
+export function areaNameAsFound(code: string, query: string): string {
+  const name = areaName(code);
+  const found = matchingName(code, query) ?? name;
+  return found === name ? name : `${name} (${found})`;
 }
 
 export type AreaGroup = { district: District; neighbourhoods: Neighbourhood[] };
 
 /** Ignores accents, case, hyphens and articles. A district that matches brings all of its neighbourhoods. */
 export function searchAreas(query: string): AreaGroup[] {
-  const typed = foldedWords(query).map((word) => ABBREVIATIONS.get(word) ?? word);
   return DISTRICTS.map((district) => ({
     district,
     neighbourhoods: neighbourhoodsIn(district.code).filter(
-      (neighbourhood) => matches(district, typed) || matches(neighbourhood, typed),
+      ({ code }) => matchingName(district.code, query) ?? matchingName(code, query),
     ),
   })).filter(({ neighbourhoods }) => neighbourhoods.length > 0);
 }

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Input } from '@/components/ui/Input';
 import { Txt } from '@/components/ui/Txt';
 import { colors, corner, space, TOUCH_TARGET } from '@/constants/theme';
-import { areaName, searchAreas } from '@/domain/areas';
+import { areaNameAsFound, searchAreas } from '@/domain/areas';
 import { useT } from '@/lib/i18n';
 
 type Props = {
@@ -24,7 +24,8 @@ export function AreaList({ isChosen, onPick, multiple, counts, shortcut }: Props
   const groups = searchAreas(search);
 
   const option = (code: string, district = false) => {
-    const name = district ? t('jobs.areas.whole', { name: areaName(code) }) : areaName(code);
+    const found = areaNameAsFound(code, search);
+    const name = district ? t('jobs.areas.whole', { name: found }) : found;
     const count = counts && (counts[code] ?? 0);
     const chosen = isChosen(code);
     const marks = multiple

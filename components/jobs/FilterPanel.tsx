@@ -84,9 +84,7 @@ export function FilterPanel({ filters, facets, onChange, total, home }: Props) {
         footer={
           <Button
             label={
-              total === undefined
-                ? t('common.done')
-                : t('jobs.filters.show', { jobs: t('jobs.count', { count: total }) })
+              total ? t('jobs.filters.show', { jobs: t('jobs.count', { count: total }) }) : t('common.done')
             }
             onPress={() => setPicking(false)}
           />

@@ -96,7 +96,7 @@ test('each filter and sort narrows the list, shows its count, and survives a res
 
   await button(page, 'Neighbourhoods').click();
   for (const [typed, name] of [
-    ['born', 'Sant Pere, Santa Caterina i la Ribera'],
+    ['born', 'Sant Pere, Santa Caterina i la Ribera .El Born.'],
     ['poble sec', 'El Poble.sec'],
   ]) {
     await page.getByLabel('Search neighbourhoods').fill(typed);
