@@ -71,6 +71,16 @@ paths:
       responses:
         '204': { description: Done }
         default: { $ref: '#/components/responses/Refusal' }
+  /auth/delete-account:
+    post:
+      summary: Delete an account without signing in, which a suspended user can't do
+      description: Wrong passwords count together with those of `/auth/login`.
+      security: []
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/components/schemas/Credentials' } } }
+      responses:
+        '204': { description: Done }
+        default: { $ref: '#/components/responses/Refusal' }
   /auth/authorize:
     get:
       summary: The sign-in page of the redirect flow (PKCE with S256)
@@ -352,7 +362,10 @@ paths:
           in: query
           description: Grouped as trial, interview, shortlisted, applied, hired, rejected, withdrawn
           schema: { enum: [status] }
-        - { name: advertId, in: query, schema: { type: string } }
+        - name: advertId
+          in: query
+          description: A business gets 404 for an advert that is not its own
+          schema: { type: string }
         - { name: status, in: query, schema: { type: array, items: { $ref: '#/components/schemas/Status' } } }
         - $ref: '#/components/parameters/cursor'
         - $ref: '#/components/parameters/limit'
@@ -1141,10 +1154,11 @@ components:
     Badges:
       type: object
       additionalProperties: false
-      required: [messages, applications]
+      required: [messages, applications, verification]
       properties:
         messages: { type: integer }
         applications: { type: integer }
+        verification: { type: integer }
     Block:
       type: object
       additionalProperties: false
@@ -1285,31 +1299,15 @@ components:
     ReportCase:
       type: object
       additionalProperties: false
-      required:
-        [
-          id,
-          reporterId,
-          targetUserId,
-          advertId,
-          reason,
-          note,
-          state,
-          createdAt,
-          reporterName,
-          targetName,
-          evidence,
-          action,
-        ]
+      required: [id, targetUserId, advertId, reason, note, state, createdAt, targetName, evidence, action]
       properties:
         id: { type: string }
-        reporterId: { type: [string, 'null'] }
         targetUserId: { type: [string, 'null'] }
         advertId: { type: [string, 'null'] }
         reason: { $ref: '#/components/schemas/ReportReason' }
         note: { type: [string, 'null'] }
         state: { $ref: '#/components/schemas/ReportState' }
         createdAt: { $ref: '#/components/schemas/Instant' }
-        reporterName: { type: [string, 'null'] }
         targetName: { type: [string, 'null'] }
         evidence: { $ref: '#/components/schemas/Evidence' }
         action: { anyOf: [{ $ref: '#/components/schemas/ReportAction' }, { type: 'null' }] }

@@ -69,9 +69,8 @@ export type FiledReport = {
   createdAt: Instant;
 };
 
-/** Ids and names are null for an account that has been deleted. */
-export type ReportCase = FiledReport & {
-  reporterName: string | null;
+/** Never says who reported. The target's id and name are null once that account is deleted. */
+export type ReportCase = Omit<FiledReport, 'reporterId'> & {
   targetName: string | null;
   evidence: Evidence;
   action: ReportAction | null;

@@ -56,6 +56,24 @@ test('a reviewer reads the documents, zooms, decides, and gets the next case', a
   await expect(page.getByText('No student is waiting')).toBeVisible();
 });
 
+test('a rejection that comes too late keeps its reason', async ({ page, server }) => {
+  const business = await newBusiness(server, { verified: false });
+  await signInToConsole(page, server);
+  await openSection(page, 'Businesses');
+  await press(page, 'Reject');
+  await page.getByLabel('Reason').fill('Not in the register');
+  await ok(business.patch('/me/business', { name: 'Renamed' }));
+  await press(page, 'Reject with this reason');
+  await expect(caseTitle(page)).toContainText('Renamed Pending');
+  await expect(page.getByRole('button', { name: 'Reject with this reason' })).toBeEnabled();
+  await expect(page.getByLabel('Reason')).toHaveValue('Not in the register');
+
+  await ok(business.delete('/me', { password: business.password }));
+  await press(page, 'Reject with this reason');
+  await expect(page.getByText('No business is waiting')).toBeVisible();
+  await expect(page.getByText('Your reason was: Not in the register')).toBeVisible();
+});
+
 test('a reviewer approves a business, finds it again and changes the decision', async ({ page, server }) => {
   const business = await newBusiness(server, { name: 'Cafè Verdi', verified: false });
   await approveInConsole(page, server, 'Businesses', business.name);
@@ -88,6 +106,7 @@ test('a reviewer reads the evidence, takes down, suspends, dismisses and lifts',
   await press(page, 'Confirm');
   await expect(page.getByText('Pay 50 € for the uniform first')).toBeVisible();
   expect((await ok(student.get('/adverts'))).items).toEqual([]);
+  await expect(page.getByRole('region', { name: 'Case' })).not.toContainText(student.name);
   await press(page, 'Suspend user');
   await checkScreen(page, 'console-reports');
   await press(page, 'Confirm');
@@ -99,7 +118,9 @@ test('a reviewer reads the evidence, takes down, suspends, dismisses and lifts',
   await openSection(page, 'Find');
   await page.getByLabel('Name, email or tax ID').fill(business.email);
   await press(page, 'Search');
-  await press(page, 'Lift suspension');
+  await press(page, 'Lift suspension and approve');
+  await expect(page.getByText('it can read applicants and CVs')).toBeVisible();
+  await press(page, 'Confirm');
   await expect(page.getByRole('button', { name: 'Suspend user' })).toBeVisible();
 });
 

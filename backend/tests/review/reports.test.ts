@@ -34,7 +34,7 @@ test('a report keeps the advert as it was, and one taken down can’t be reopene
   await refused(resolve(filed.body, 'dismissed'), 409, 'stale_review');
 });
 
-test('a report keeps the last 20 messages, also after a block, and the accused is not told', async () => {
+test('a report keeps the last 20 messages, also after a block, and nobody is told who sent it', async () => {
   const { student, business, threadId } = await shortlistedScene(server);
   const texts = Array.from({ length: 24 }, (_, index) => `Message ${index}`);
   await sendTexts(business, threadId, texts);
@@ -48,7 +48,8 @@ test('a report keeps the last 20 messages, also after a block, and the accused i
     messages.map(({ from, text }) => [from, text]),
     [...texts.slice(-19).map((text) => ['target', text]), ['reporter', 'Stop']],
   );
-  await ok(resolve(filed, 'dismissed'));
+  const shown = JSON.stringify([await caseOf(filed), await ok(resolve(filed, 'dismissed'))]);
+  for (const clue of [student.id, student.name, student.email]) assert.ok(!shown.includes(clue), clue);
   assert.deepEqual(await ok(business.get('/notifications')), told);
 });
 
@@ -147,6 +148,24 @@ test('a booking that races with the student’s suspension leaves no appointment
   assert.equal((await ok(business.get(path))).appointment, null);
 });
 
+test('a suspended student can still delete her account and files, but not an open report', async () => {
+  const { student, business, application, threadId } = await shortlistedScene(server);
+  await sendTexts(student, threadId, ['An insult']);
+  const filed = await ok(report(business, student, { threadId }));
+  await ok(reviewer.post(`/review/users/${student.id}`, { suspended: true }));
+  const { email, password } = student;
+  const leave = (typed) => server.anonymous.post('/auth/delete-account', { email, password: typed });
+  await refused(leave('not her password'), 401, 'bad_credentials');
+  await ok(reviewer.get(`/files/${student.idDocKey}`));
+
+  await ok(leave(password));
+  await refused(reviewer.get(`/files/${student.idDocKey}`), 404, 'not_found');
+  await refused(leave(password), 401, 'bad_credentials');
+  const left = await ok(business.get(`/applications/${application.id}`));
+  assert.deepEqual([left.status, left.student], ['withdrawn', null]);
+  assert.equal((await caseOf(filed)).evidence.messages[0].text, 'An insult');
+});
+
 test('an open report and its copy outlive both accounts, and a settled one does not', async () => {
   const { student, business, threadId } = await shortlistedScene(server);
   await sendTexts(business, threadId, ['Send me your bank details']);
@@ -156,7 +175,7 @@ test('an open report and its copy outlive both accounts, and a settled one does 
   for (const user of [student, business]) await ok(user.delete('/me', { password: user.password }));
 
   const kept = await caseOf(open);
-  assert.deepEqual([kept.reporterName, kept.targetName, kept.targetUserId], [null, null, null]);
+  assert.deepEqual([kept.targetName, kept.targetUserId], [null, null]);
   assert.equal(kept.evidence.messages[0].text, 'Send me your bank details');
   for (const { note, evidence } of [
     await caseOf(settled, 'dismissed'),

@@ -8,7 +8,7 @@ import { Facts } from '../ui/Facts';
 import { Failure } from '../ui/Failure';
 import type { Announce } from '../ui/Workbench';
 import { WriteButton } from '../ui/WriteButton';
-import { submitDecision } from './Verdict';
+import { submitDecision } from './submitDecision';
 
 const DAYS = Object.values(common.dayShort);
 const OUTCOMES = { take_down: 'Advert taken down', suspend: 'User suspended' };
@@ -27,7 +27,7 @@ const advertFacts = (advert: AdvertCopy) => ({
 
 export function ReportSheet({ report, announce }: { report: ReportCase; announce: Announce }) {
   const { advert, messages } = report.evidence;
-  const names = { reporter: nameOrDeleted(report.reporterName), target: nameOrDeleted(report.targetName) };
+  const names = { reporter: 'The reporter', target: nameOrDeleted(report.targetName) };
   const resolve = useChange((resolution: Resolution) =>
     submitDecision(
       `/review/reports/${report.id}`,
@@ -44,7 +44,6 @@ export function ReportSheet({ report, announce }: { report: ReportCase; announce
           facts={{
             Reason: inWords(report.reason),
             Note: report.note,
-            'Reported by': names.reporter,
             Received: moment(report.createdAt),
             Outcome: report.action && OUTCOMES[report.action],
           }}

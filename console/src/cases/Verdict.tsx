@@ -2,26 +2,12 @@ import { useState } from 'react';
 
 import type { Decision, ReviewCase } from '../../../domain/api/review';
 import { rejectionReason } from '../../../domain/reviewRules';
-import { call, refusedAs } from '../api';
 import { useChange } from '../hooks';
 import { Failure } from '../ui/Failure';
 import { Form } from '../ui/Form';
 import type { Announce } from '../ui/Workbench';
 import { WriteButton } from '../ui/WriteButton';
-
-/** Posts a decision. One that came too late is news and not an error: the lists reload either way. */
-export async function submitDecision(path: string, body: object, done: string, announce: Announce) {
-  try {
-    await call('POST', path, body);
-    announce({ text: done, saved: true });
-  } catch (error) {
-    if (!refusedAs(error, 'stale_review') && !refusedAs(error, 'not_found')) throw error;
-    announce({
-      text: 'Not saved: that case changed or was decided since you opened it. If a colleague is in this list, pick a case further down.',
-      saved: false,
-    });
-  }
-}
+import { submitDecision } from './submitDecision';
 
 type Props = { path: string; subject: ReviewCase; consequence?: string; announce: Announce };
 
@@ -47,9 +33,9 @@ export function Verdict({ path, subject, consequence, announce }: Props) {
           }}
           action="Reject with this reason"
           danger
+          keepsText
           save={async ({ rejectReason }) => {
-            await decide({ verification: 'rejected', rejectReason });
-            setRejecting(false);
+            if (await decide({ verification: 'rejected', rejectReason })) setRejecting(false);
           }}
         />
         <button onClick={() => setRejecting(false)}>Cancel</button>

@@ -19,11 +19,13 @@ type Props<R extends Rules> = {
   action: string;
   danger?: boolean;
   done?: string;
+  /** For a form that its owner takes away once it is saved. */
+  keepsText?: boolean;
   save: (values: Checked<R>) => Promise<unknown>;
 };
 
 /** Checks with the server's own rules, and keeps what was typed until it is saved. */
-export function Form<R extends Rules>({ rules, fields, action, danger, done, save }: Props<R>) {
+export function Form<R extends Rules>({ rules, fields, action, danger, done, keepsText, save }: Props<R>) {
   const id = useId();
   const [typos, setTypos] = useState<Problem[]>([]);
   const saving = useChange(save);
@@ -34,7 +36,7 @@ export function Form<R extends Rules>({ rules, fields, action, danger, done, sav
     const form = event.currentTarget;
     const result = checkForm(rules, Object.fromEntries(new FormData(form)));
     setTypos(result.ok ? [] : result.problems);
-    if (result.ok) saving.mutate(result.value, { onSuccess: () => form.reset() });
+    if (result.ok) saving.mutate(result.value, { onSuccess: () => keepsText || form.reset() });
     else saving.reset();
   }
 

@@ -9,7 +9,19 @@ import { useChange } from '../hooks';
 import { Confirmed } from '../ui/Confirmed';
 import { Failure } from '../ui/Failure';
 import { type Announce, Workbench } from '../ui/Workbench';
-import { WriteButton } from '../ui/WriteButton';
+
+function wordsForLifting({ business }: FoundAccount) {
+  if (business?.verification === 'verified') {
+    return {
+      label: 'Lift suspension and approve',
+      warning: 'This approves the business again: it can read applicants and CVs, write to them and publish.',
+    };
+  }
+  const warning = business
+    ? 'They can sign in again, but not see applicants until you approve the business.'
+    : 'They can sign in again, and their applications and chats come back.';
+  return { label: 'Lift suspension', warning };
+}
 
 function AccountSheet({ account, announce }: { account: FoundAccount; announce: Announce }) {
   // Looking someone up is no reason to read their passport.
@@ -29,7 +41,7 @@ function AccountSheet({ account, announce }: { account: FoundAccount; announce: 
             <button onClick={() => setOpened(true)}>Open details and documents</button>
           )}
           {account.suspended ? (
-            <WriteButton onClick={() => suspension.mutate(false)}>Lift suspension</WriteButton>
+            <Confirmed {...wordsForLifting(account)} onConfirm={() => suspension.mutate(false)} />
           ) : (
             <Confirmed
               label="Suspend user"

@@ -28,8 +28,6 @@ const reportCases = ({ db }: Context) =>
     .select(['id', 'advert_id as advertId', 'reason', 'note', 'evidence', 'state', 'action'])
     .select([
       'created_at as createdAt',
-      unlessDeleted('reporter_id', 'u.id').as('reporterId'),
-      unlessDeleted('reporter_id', SHOWN_NAME).as('reporterName'),
       unlessDeleted('target_user_id', 'u.id').as('targetUserId'),
       unlessDeleted('target_user_id', SHOWN_NAME).as('targetName'),
     ]);
@@ -67,7 +65,9 @@ export const resolveReport = (
     await tx.db.updateTable('reports').set({ state, action }).where('id', '=', id).execute();
 
     const report = reportCases(tx).where('id', '=', id);
-    const { reporterId, targetUserId } = await report.executeTakeFirstOrThrow();
+    const { reporterId, targetUserId } = await report
+      .select(unlessDeleted('reporter_id', 'u.id').as('reporterId'))
+      .executeTakeFirstOrThrow();
     if (action === 'take_down') {
       if (!stored.advert_id) throw new Problem('invalid', 'action');
       await takeAdvertDown(tx, stored.advert_id);
