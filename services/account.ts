@@ -7,7 +7,7 @@ import { http } from '@/lib/http';
 import { locateAddress } from '@/lib/locateAddress';
 import { beginSession, signOut } from '@/lib/session';
 
-type Login = Checked<typeof signInRules>;
+export type Login = Checked<typeof signInRules>;
 type StudentInput = Checked<typeof studentRules>;
 type BusinessInput = Omit<Checked<typeof businessRules>, 'location'>;
 
@@ -49,3 +49,5 @@ export async function eraseAccount(data: { password: string }) {
   await http.delete('/me', { data });
   await signOut();
 }
+
+export const eraseSuspendedAccount = (login: Login) => http.post('/auth/delete-account', login);

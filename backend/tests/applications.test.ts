@@ -133,8 +133,10 @@ test('strangers find nothing', async () => {
   for (const stranger of Object.values(others)) {
     await refused(stranger.get(`/applications/${application.id}`), 404, 'not_found');
     await refused(moveTo(stranger, application, 'withdrawn'), 404, 'not_found');
-    assert.deepEqual((await ok(stranger.get(`/applications?advertId=${application.advertId}`))).items, []);
   }
+  const ofAdvert = `/applications?advertId=${application.advertId}`;
+  assert.deepEqual((await ok(others.student.get(ofAdvert))).items, []);
+  await refused(others.business.get(ofAdvert), 404, 'not_found');
   await refused(
     others.business.put(`/applications/${application.id}/appointment`, slotInDays()),
     404,

@@ -105,6 +105,18 @@ test('Scenario 6: a retry returns the stored message, even once the thread is re
   assert.deepEqual([theirs.texts(), (await threadFor(business)).unread], [['A', 'B'], 1]);
 });
 
+test('a clientId used again in another thread sends a new message there', async (t) => {
+  const { student, hers, theirs, threadId } = await openChat(t);
+  const other = await newPair(server);
+  const otherThreadId = (await applicationAt({ ...other, student }, 'shortlisted')).threadId;
+  await hers.send(threadId, 'For the café', 'same');
+  const { message } = await hers.send(otherThreadId, 'For the shop', 'same');
+  assert.deepEqual([message.threadId, message.text], [otherThreadId, 'For the shop']);
+  assert.deepEqual((await ok(other.business.get(`/threads/${otherThreadId}/messages`))).items, [message]);
+  await theirs.caughtUp();
+  assert.deepEqual(theirs.texts(), ['For the café']);
+});
+
 test('unread counts, read marks and the one message notification agree', async (t) => {
   const { student, business, hers, theirs, application, threadId, threadFor } = await openChat(t);
   for (const device of [theirs, theirs, hers, theirs]) await device.send(threadId, 'Hi');

@@ -24,9 +24,10 @@ test('openapi.yaml lists exactly the routes that are mounted', async (t) => {
 test('a response with a missing or an extra field, or another status, fails the check', () => {
   const headers = { 'content-type': 'application/json' };
   const check = (status, body) => () => checkAgainstOpenApi('GET', '/me/badges', { status, headers, body });
-  check(200, { messages: 1, applications: 0 })();
+  const badges = { messages: 1, applications: 0, verification: 0 };
+  check(200, badges)();
   assert.throws(check(200, { messages: 1 }), /applications/);
-  assert.throws(check(200, { messages: 1, applications: 0, email: 'x' }), /email/);
-  assert.throws(check(201, { messages: 1, applications: 0 }), /201/);
+  assert.throws(check(200, { ...badges, email: 'x' }), /email/);
+  assert.throws(check(201, badges), /201/);
   assert.throws(check(404, { code: 'not_found' }), /message/);
 });

@@ -32,6 +32,15 @@ test('behind one proxy, the address that counts is the one that the proxy saw', 
   await ok(server.anonymous.send('GET', `/auth/authorize?${query}`, undefined, forwarded));
 });
 
+test('deleting an account without signing in gives no more tries at its password', async (t) => {
+  const server = await startTestServer({ RATE_LIMIT_FACTOR: '1' });
+  t.after(server.close);
+  const { email } = await newUser(server);
+  await guessUntilRefused((count) =>
+    server.anonymous.post(count % 2 ? '/auth/login' : '/auth/delete-account', { email, password: 'wrong' }),
+  );
+});
+
 test('wrong passwords are counted in the database, without the email, until their time is up', async (t) => {
   const { env, discard } = await freshData();
   const start = () => startServer(readConfig({ ...env, RATE_LIMIT_FACTOR: '1' }));

@@ -13,8 +13,9 @@ import { useForm } from '@/hooks/useForm';
 import { useServiceFacts } from '@/hooks/useMe';
 import { useWrite } from '@/hooks/useWrite';
 import { useT } from '@/lib/i18n';
-import { registerAccount, signInThroughBrowser, signInWithPassword } from '@/services/account';
+import { type Login, registerAccount, signInThroughBrowser, signInWithPassword } from '@/services/account';
 
+import { DeleteSuspended } from './DeleteSuspended';
 import { LegalLinks } from './LegalLinks';
 import { Masthead } from './Masthead';
 import { PasswordInput } from './PasswordInput';
@@ -33,6 +34,7 @@ export function LoginForm({ startWith }: { startWith: keyof typeof modes }) {
   const [mode, setMode] = useState(startWith);
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
+  const [tried, setTried] = useState<Login>();
   const { rules, send, prompt, other } = modes[mode];
   const browser = useWrite(signInThroughBrowser);
   const login = useWrite(send, {
@@ -46,7 +48,9 @@ export function LoginForm({ startWith }: { startWith: keyof typeof modes }) {
 
   function submit() {
     const values = form.check(rules, { email, password });
-    if (values && !login.busy && !login.disabled) login.run(values);
+    if (!values || login.busy || login.disabled) return;
+    setTried(values);
+    login.run(values);
   }
 
   return (
@@ -91,6 +95,7 @@ export function LoginForm({ startWith }: { startWith: keyof typeof modes }) {
         disabled={login.disabled}
         onPress={submit}
       />
+      {tried && form.problems[0]?.code === 'suspended' && <DeleteSuspended login={tried} />}
       <Button
         label={t('account.inBrowser')}
         icon="globe-outline"

@@ -14,13 +14,13 @@ const tabs = {
     { route: 'jobs', title: 'jobs', icon: 'search', badge: null },
     { route: 'applications', title: 'applications', icon: 'document-text', badge: 'applications' },
     { route: 'messages', title: 'messages', icon: 'chatbubbles', badge: 'messages' },
-    { route: 'profile', title: 'profile', icon: 'person', badge: null },
+    { route: 'profile', title: 'profile', icon: 'person', badge: 'verification' },
   ],
   business: [
     { route: 'adverts', title: 'adverts', icon: 'megaphone', badge: null },
     { route: 'applicants', title: 'applicants', icon: 'people', badge: 'applications' },
     { route: 'inbox', title: 'messages', icon: 'chatbubbles', badge: 'messages' },
-    { route: 'business', title: 'business', icon: 'storefront', badge: null },
+    { route: 'business', title: 'business', icon: 'storefront', badge: 'verification' },
   ],
 } as const;
 

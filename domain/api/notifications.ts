@@ -23,5 +23,5 @@ export type UserNotification = {
   readAt: Instant | null;
 };
 
-/** `GET /me/badges`: unread messages in listed threads, and unread notifications about applications. */
-export type Badges = { messages: number; applications: number };
+/** `GET /me/badges`: unread messages in listed threads, and unread notifications of the other kinds. */
+export type Badges = { messages: number; applications: number; verification: number };

@@ -111,6 +111,8 @@ export const account: typeof english = {
   deleteForGood: 'Elimina’l per sempre',
   deleted: 'El teu compte s’ha eliminat',
   deleteBare: 'S’esborren el teu compte i tot el que hagis pujat. No es pot desfer.',
+  deleteSuspended:
+    'S’esborra el compte %{email} amb el perfil i els fitxers, i s’acaben les candidatures obertes. L’altra part conserva els teus missatges, a nom d’«Usuari eliminat». No es pot desfer.',
   deleteStudent:
     'S’esborren el teu perfil, els documents, el CV i les respostes, i es retiren les candidatures obertes. L’altra part conserva els teus missatges, a nom d’«Usuari eliminat». No es pot desfer.',
   deleteBusiness:
@@ -121,7 +123,7 @@ export const account: typeof english = {
     keptTitle: 'Què desem',
     kept: 'El teu correu, un hash de la contrasenya, el perfil i els fitxers que envies, i els teus anuncis, candidatures, missatges, bloquejos i denúncies. No hi ha publicitat ni seguiment.',
     seenTitle: 'Qui ho veu',
-    seen: 'Un negoci veu el teu perfil, la disponibilitat, les respostes i el CV quan t’hi inscrius, i mai el teu correu. Els estudiants no veuen mai cap identificació fiscal. El nostre equip de revisió veu les dades que comprova, i una còpia de l’anunci o dels últims 20 missatges quan algú els denuncia.',
+    seen: 'Un negoci veu el teu perfil, la disponibilitat, les respostes i el CV quan t’hi inscrius, i mai el teu correu. Els estudiants no veuen mai cap identificació fiscal. El nostre equip de revisió veu les dades que comprova, i una còpia de l’anunci o dels últims 20 missatges quan algú els denuncia. No es diu a ningú qui ha enviat una denúncia.',
     idTitle: 'Identitat i justificant d’estudis',
     id: 'Només el nostre equip de revisió els pot obrir, i cada accés queda registrat. S’esborren %{days} dies després de la decisió.',
     mapsTitle: 'Mapes',

@@ -108,6 +108,8 @@ export const account = {
   deleteForGood: 'Delete for good',
   deleted: 'Your account is deleted',
   deleteBare: 'Your account and anything that you uploaded are erased. This can’t be undone.',
+  deleteSuspended:
+    'The account %{email} is erased with its profile and files, and its open applications end. Messages that you sent stay with the other party, from “Deleted user”. This can’t be undone.',
   deleteStudent:
     'Your profile, documents, CV and answers are erased, and open applications are withdrawn. Messages that you sent stay with the other party, from “Deleted user”. This can’t be undone.',
   deleteBusiness:
@@ -118,7 +120,7 @@ export const account = {
     keptTitle: 'What we keep',
     kept: 'Your email, a hash of your password, the profile and files that you send, and your adverts, applications, messages, blocks and reports. There is no advertising or tracking.',
     seenTitle: 'Who sees it',
-    seen: 'A business sees your profile, availability, answers and CV once you apply, and never your email. Students never see a tax ID. Our review team sees the details that it checks, and a copy of the advert or of the last 20 messages when someone reports them.',
+    seen: 'A business sees your profile, availability, answers and CV once you apply, and never your email. Students never see a tax ID. Our review team sees the details that it checks, and a copy of the advert or of the last 20 messages when someone reports them. Nobody is told who sent a report.',
     idTitle: 'ID and proof of studies',
     id: 'Only our review team can open them, and each opening is logged. They are erased %{days} days after the decision.',
     mapsTitle: 'Maps',

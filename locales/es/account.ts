@@ -111,6 +111,8 @@ export const account: typeof english = {
   deleteForGood: 'Eliminar para siempre',
   deleted: 'Tu cuenta se ha eliminado',
   deleteBare: 'Se borran tu cuenta y todo lo que hayas subido. No se puede deshacer.',
+  deleteSuspended:
+    'Se borra la cuenta %{email} con su perfil y sus archivos, y terminan sus candidaturas abiertas. La otra parte conserva tus mensajes, a nombre de «Usuario eliminado». No se puede deshacer.',
   deleteStudent:
     'Se borran tu perfil, tus documentos, tu CV y tus respuestas, y se retiran las candidaturas abiertas. La otra parte conserva tus mensajes, a nombre de «Usuario eliminado». No se puede deshacer.',
   deleteBusiness:
@@ -121,7 +123,7 @@ export const account: typeof english = {
     keptTitle: 'Qué guardamos',
     kept: 'Tu correo, un hash de tu contraseña, el perfil y los archivos que envías, y tus anuncios, candidaturas, mensajes, bloqueos y denuncias. No hay publicidad ni seguimiento.',
     seenTitle: 'Quién lo ve',
-    seen: 'Un negocio ve tu perfil, disponibilidad, respuestas y CV cuando te inscribes, y nunca tu correo. Los estudiantes nunca ven una identificación fiscal. Nuestro equipo de revisión ve los datos que comprueba, y una copia del anuncio o de los últimos 20 mensajes cuando alguien los denuncia.',
+    seen: 'Un negocio ve tu perfil, disponibilidad, respuestas y CV cuando te inscribes, y nunca tu correo. Los estudiantes nunca ven una identificación fiscal. Nuestro equipo de revisión ve los datos que comprueba, y una copia del anuncio o de los últimos 20 mensajes cuando alguien los denuncia. A nadie se le dice quién ha enviado una denuncia.',
     idTitle: 'Identidad y justificante de estudios',
     id: 'Solo nuestro equipo de revisión puede abrirlos, y cada acceso queda registrado. Se borran %{days} días después de la decisión.',
     mapsTitle: 'Mapas',

@@ -108,6 +108,11 @@ test('a new CV keeps a student verified, and a new name warns before it makes he
 
   await button(page, 'Edit profile').click();
   await field(page, 'Course').fill('Never saved');
+  const question = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  expect((await question).type()).toBe('beforeunload');
+  await (await question).dismiss();
+  await expect(field(page, 'Course')).toHaveValue('Never saved');
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await expect(page).toHaveURL(/\/profile$/);

@@ -1,4 +1,4 @@
-import { apiClient, checkScreen, expect, ok, test } from './support';
+import { apiClient, checkScreen, expect, newStudent, ok, signInReviewer, test } from './support';
 import {
   appliedPair,
   bubble,
@@ -143,4 +143,17 @@ test('with notifications denied, badges still update and Profile says so', async
   const otherPhone = await openApp(student, `/chat/${threadId}`);
   await expect(bubble(otherPhone, 'Two')).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Messages' })).not.toContainText('2');
+});
+
+test('a verification result is a badge on Profile until Profile is opened', async ({ server, openApp }) => {
+  const student = await newStudent(server, { verified: false });
+  const page = await openApp(student, '/messages', { permissions: [] });
+  await expect(page.getByText('No chats yet')).toBeVisible();
+  const approval = { verification: 'verified', revision: 1 };
+  await ok((await signInReviewer(server)).post(`/review/students/${student.id}`, approval));
+  const tab = page.getByRole('tab', { name: 'Profile' });
+  await expect(tab).toContainText('1');
+  await tab.click();
+  await expect(page.getByTestId('verification')).toHaveText('Verified');
+  await expect(tab).not.toContainText('1');
 });

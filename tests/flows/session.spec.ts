@@ -1,5 +1,15 @@
-import { expect, newBusiness, newStudent, ok, publishAdvert, test } from './support';
-import { signOut } from './support/accountSteps';
+import {
+  apiClient,
+  checkScreen,
+  expect,
+  newBusiness,
+  newStudent,
+  ok,
+  publishAdvert,
+  signInReviewer,
+  test,
+} from './support';
+import { enterLogin, signOut } from './support/accountSteps';
 import { button, expectJobs, savedOnPhone } from './support/jobs';
 
 async function openWithOneJob(openApp, server, options = {}) {
@@ -51,6 +61,31 @@ test('a password change on another device signs this one out, and says so', asyn
   await ok(student.put('/me/password', { password: student.password, newPassword: 'a longer secret' }));
   await expect(page.getByText('Sign in to continue.')).toBeVisible();
   await expect(page).toHaveURL(/\/welcome$/);
+});
+
+test('a suspended business is signed out, told why at sign-in, and can delete its account', async ({
+  openApp,
+  server,
+}) => {
+  const business = await newBusiness(server);
+  const page = await openApp(business, '/inbox');
+  await expect(page.getByText('No chats yet')).toBeVisible();
+  await ok((await signInReviewer(server)).post(`/review/users/${business.id}`, { suspended: true }));
+  await expect(page).toHaveURL(/\/welcome$/);
+
+  await button(page, 'Sign in').click();
+  await enterLogin(page, 'Sign in', business);
+  await expect(page.getByText('This account is suspended.')).toBeVisible();
+  await checkScreen(page, 'sign-in-suspended');
+  await button(page, 'Delete account').click();
+  await checkScreen(page, 'delete-suspended');
+  await button(page, 'Delete for good').click();
+  await expect(page.getByText('Your account is deleted')).toBeVisible();
+  await expect(page).toHaveURL(/\/welcome$/);
+  const { email, password } = business;
+  expect((await apiClient(server.url).post('/auth/login', { email, password })).body.code).toBe(
+    'bad_credentials',
+  );
 });
 
 test('a signed-in screen sends a stranger to Welcome', async ({ openApp }) => {

@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { jsonBody } from '../middleware/baseApp';
 import { anonymousLimit, failedSignInLimit, signUpLimit } from '../middleware/rateLimits';
 import { validate } from '../middleware/validate';
+import { eraseAccountByCredentials } from '../services/accountDeletion';
 import { addAccount, withCredentials } from '../services/accounts';
 import { redeemSignInCode } from '../services/oneTimeCodes';
 import { endSession, refreshSession, startSession } from '../services/sessions';
@@ -52,6 +53,11 @@ export function authRoutes(context: Context) {
   router.post('/auth/logout', async (req, res) => {
     const { refreshToken } = await validate(req.body, { refreshToken: secret });
     await endSession(context, refreshToken);
+    res.sendStatus(204);
+  });
+
+  router.post('/auth/delete-account', guards.signIn, async (req, res) => {
+    await eraseAccountByCredentials(context, await validate(req.body, signInRules));
     res.sendStatus(204);
   });
 

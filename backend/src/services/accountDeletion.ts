@@ -2,7 +2,7 @@ import { OPEN_STATUSES, type Status } from '../../../domain/statuses';
 import type { Context } from '../context';
 import type { Parties } from '../db/tables/hiring';
 import { inTransaction, type Tx } from '../db/transaction';
-import { lockAccount } from './accounts';
+import { type Credentials, identify, lockAccount } from './accounts';
 import { closeAdvertsOf } from './advertClosing';
 import { recordMove } from './applicationMoves';
 import { eraseFilesOf } from './files';
@@ -57,8 +57,7 @@ async function eraseBusiness(tx: Tx, userId: string) {
   await leaveApplications(tx, 'owner_id', userId, 'rejected');
 }
 
-export async function eraseAccount(context: Context, { userId, role }: Account, password: string) {
-  await confirmPassword(context, userId, password);
+async function erase(context: Context, userId: string, role: Account['role']) {
   if (role === 'reviewer') return removeReviewer(context, userId, userId);
   await inTransaction(context, async (tx) => {
     const { db } = tx;
@@ -80,4 +79,15 @@ export async function eraseAccount(context: Context, { userId, role }: Account, 
       .where('id', '=', userId)
       .execute();
   });
+}
+
+export async function eraseAccount(context: Context, { userId, role }: Account, password: string) {
+  await confirmPassword(context, userId, password);
+  await erase(context, userId, role);
+}
+
+/** The way out for a suspended user, who can't sign in. */
+export async function eraseAccountByCredentials(context: Context, credentials: Credentials) {
+  const { id, role } = await identify(context, credentials);
+  await erase(context, id, role);
 }

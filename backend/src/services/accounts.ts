@@ -23,19 +23,27 @@ export async function addAccount(
   return { id: row.id, email, role } satisfies User;
 }
 
+const accountWith = ({ db }: Context, email: string) =>
+  db.selectFrom('users').select(['id', 'role', 'password_hash', 'suspended_at']).where('email', '=', email);
+
+/** The owner of these credentials, suspended or not. */
+export async function identify(context: Context, { email, password }: Credentials) {
+  const row = await accountWith(context, email).executeTakeFirst();
+  if (!(await passwordMatches(row?.password_hash, password)) || !row) throw new Problem('bad_credentials');
+  return row;
+}
+
 /** Runs `grant` for the owner of these credentials. */
 export async function withCredentials<T>(
   context: Context,
-  { email, password }: Credentials,
+  credentials: Credentials,
   grant: (tx: Tx, user: User) => Promise<T>,
 ) {
-  const account = ({ db }: Context) =>
-    db.selectFrom('users').select(['id', 'role', 'password_hash', 'suspended_at']).where('email', '=', email);
-  const hash = (await account(context).executeTakeFirst())?.password_hash;
-  if (!(await passwordMatches(hash, password))) throw new Problem('bad_credentials');
+  const { email } = credentials;
+  const { password_hash: hash } = await identify(context, credentials);
   return inTransaction(context, async (tx) => {
     // Hashing is slow. A new password or a suspension that came meanwhile must not leave this sign-in alive.
-    const row = await account(tx).forShare().executeTakeFirst();
+    const row = await accountWith(tx, email).forShare().executeTakeFirst();
     if (!row || row.password_hash !== hash) throw new Problem('bad_credentials');
     if (row.suspended_at) throw new Problem('suspended');
     return grant(tx, { id: row.id, email, role: row.role });

@@ -88,6 +88,15 @@ export async function refuseIfRestricted({ db }: Context, { userId, role }: Memb
   if (business?.restricted) throw new Problem('not_verified');
 }
 
+const checkOwnsAdvert = ({ db }: Context, ownerId: string, advertId: string) =>
+  db
+    .selectFrom('adverts')
+    .innerJoin('businesses', 'businesses.id', 'adverts.business_id')
+    .select('adverts.id')
+    .where('adverts.id', '=', advertId)
+    .where('owner_user_id', '=', ownerId)
+    .executeTakeFirstOrThrow(() => new Problem('not_found'));
+
 export async function readApplication(context: Context, viewer: Member, id: string) {
   const [row] = await withDetails(context, applicationsOf(context, viewer).where('id', '=', id));
   if (!row) throw new Problem('not_found');
@@ -109,6 +118,7 @@ export async function listApplications(
   { advertId, status, sort, cursor, limit }: ListQuery,
 ): Promise<ApplicationPage> {
   await refuseIfRestricted(context, viewer);
+  if (advertId && viewer.role === 'business') await checkOwnsAdvert(context, viewer.userId, advertId);
   let listed = applicationsOf(context, viewer).where(sql<boolean>`not ${onHold}`);
   if (advertId) listed = listed.where('advert_id', '=', advertId);
   const counts = await listed

@@ -96,7 +96,9 @@ export async function countBadges({ db }: Context, userId: string) {
     (select coalesce(sum(case when student_id = ${userId} then student_unread else owner_unread end), 0)
       from threads where (student_id = ${userId} or owner_id = ${userId}) and not blocked) as messages,
     (select count(*) from notifications join applications on applications.id = application_id
-      where user_id = ${userId} and read_at is null and kind <> 'message' and not ${onHold}) as applications
+      where user_id = ${userId} and read_at is null and kind <> 'message' and not ${onHold}) as applications,
+    (select count(*) from notifications
+      where user_id = ${userId} and read_at is null and kind = 'verification') as verification
   `.execute(db);
   return rows[0];
 }

@@ -53,6 +53,7 @@ export const ROUTES = [
   ],
   ['POST /auth/refresh', everyone(401), () => ({ body: { refreshToken: 'unknown' } })],
   ['POST /auth/logout', everyone(204), () => ({ body: { refreshToken: 'unknown' } })],
+  ['POST /auth/delete-account', everyone(401), () => ({ body: credentials() })],
   ['GET /auth/authorize', everyone(200), (cast) => ({ query: toOwnApp(cast) })],
   [
     'POST /auth/authorize',
