@@ -134,6 +134,15 @@ test('a backup from an older schema is restored and upgraded, and a spoilt one i
   );
 });
 
+test('a restore refuses a database that holds another program’s tables', async (t) => {
+  const { env, discard } = await freshData();
+  const { stores, close } = await openStores(readConfig(env));
+  t.after(() => close().then(discard));
+  await sql`create table invoices as select 1 as number`.execute(stores.db);
+  await assert.rejects(restoreBackup(stores, OLD_BACKUP), /already in use/);
+  assert.deepEqual((await sql`select number from invoices`.execute(stores.db)).rows, [{ number: 1 }]);
+});
+
 test('a database that a later version has upgraded is left alone', async () => {
   const { db } = server.context;
   await sql`insert into kysely_migration values ('999-future', now()::text)`.execute(db);

@@ -7,8 +7,8 @@ export type SnapshotPart = { table: string; rows: string } | { sequence: string;
 
 const ROWS_PER_PART = 1000;
 
-/** Ours, without the migrator's own and the unlogged ones, which hold nothing that lasts. */
-async function listTables(db: Db) {
+/** All in the schema, without the migrator's own and the unlogged ones, which hold nothing that lasts. */
+export async function listTables(db: Db) {
   const { rows } = await sql<{ name: string }>`
     select relname as name from pg_class
     where relnamespace = current_schema()::regnamespace and relkind = 'r' and relpersistence = 'p'

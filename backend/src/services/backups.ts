@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Context } from '../context';
 import { currentSchema, migrate, SCHEMAS } from '../db/migrate';
-import { readSnapshot, type SnapshotPart, writeSnapshot } from '../db/snapshot';
+import { listTables, readSnapshot, type SnapshotPart, writeSnapshot } from '../db/snapshot';
 import type { Db } from '../db/tables';
 import { OperatorError } from '../operatorError';
 import { nullIfMissing, openDiskStore } from '../storage/fileStore';
@@ -83,14 +83,14 @@ export async function writeBackup(stores: Stores, folder: string) {
   }
 }
 
+/** A restore empties every table, so the only ones allowed are those that a failed restore left. */
 async function checkIsNew(db: Db, schema: string) {
   const current = await currentSchema(db);
-  if (
-    current &&
-    (current > schema || (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()))
-  ) {
+  const inUse = current
+    ? current > schema || (await db.selectFrom('users').select('id').limit(1).executeTakeFirst())
+    : (await listTables(db)).length > 0;
+  if (inUse)
     throw new OperatorError('This database is already in use. Restore into a new DATA_DIR or database.');
-  }
 }
 
 /** Loads the rows into the tables of the release that made them, then upgrades those as a start would. */
