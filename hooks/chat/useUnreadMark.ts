@@ -22,7 +22,9 @@ export function useUnreadMark(
   const opening = settled && mark === undefined;
   const firstSeq = held.items[0]?.seq ?? 1;
   const furtherUp = unread > 0 && firstSeq > readSeq + 1 && held.items.length < MOST_TO_LOAD && !isError;
-  if (opening && !furtherUp) setMark(completeUpTo(held) > readSeq ? readSeq : null);
+  // Never above what is held, or each earlier page would move the divider, and the list with it.
+  const after = Math.max(readSeq, unread > 0 ? firstSeq - 1 : 0);
+  if (opening && !furtherUp) setMark(completeUpTo(held) > readSeq ? after : null);
   useEffect(() => {
     if (opening && furtherUp && !isPending) loadEarlier();
   }, [opening, furtherUp, isPending, loadEarlier, firstSeq]);
