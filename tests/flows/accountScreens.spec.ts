@@ -1,29 +1,22 @@
 import { expect, newBusiness, newStudent, newUser, ok, publishAdvert, signInReviewer, test } from './support';
-import { button, field } from './support/accountSteps';
+import { field } from './support/accountSteps';
 import { chattingPair, say } from './support/chat';
-import { checkLayout, checkScreens, checkStates, PHONES } from './support/screens';
+import { checkLayout, checkScreens, checkStates, PHONES, says, tap } from './support/screens';
 
 const STUDENT = 'Maria de la Concepció Fernández-Villaverde i Puigdomènech';
 const BUSINESS = 'Cafeteria, Forn i Pastisseria Germans Casadevall-Montserrat';
 const REASON = 'The photo is blurred, so we cannot read the name. Please send a sharper one.';
 
-const words = (key) => (t) => t(key);
-const tap =
-  (...keys) =>
-  async (page, t) => {
-    for (const key of keys) await button(page, t(key)).last().click();
-  };
-
 const signedOut = [
-  { name: 'welcome', route: '/no-such-screen', shows: words('account.tagline') },
-  { name: 'sign-in', reach: tap('account.signIn'), shows: words('account.signInText') },
+  { name: 'welcome', route: '/no-such-screen', shows: says('account.tagline') },
+  { name: 'sign-in', reach: tap('account.signIn'), shows: says('account.signInText') },
   {
     name: 'register',
     reach: tap('account.toRegister', 'account.register'),
-    shows: words('account.registerText'),
+    shows: says('account.registerText'),
   },
-  { name: 'privacy', reach: tap('account.privacy'), shows: words('account.legal.keptTitle') },
-  { name: 'terms', reach: tap('common.back', 'account.terms'), shows: words('account.legal.data') },
+  { name: 'privacy', reach: tap('account.privacy'), shows: says('account.legal.keptTitle') },
+  { name: 'terms', reach: tap('common.back', 'account.terms'), shows: says('account.legal.data') },
 ];
 
 const choose = (role) => async (page, t) => {
@@ -32,8 +25,8 @@ const choose = (role) => async (page, t) => {
 };
 
 const studentSetup = [
-  { name: 'role', route: '/', shows: words('account.roleTitle') },
-  { name: 'student-details', reach: choose('student'), shows: words('account.aboutYouText') },
+  { name: 'role', route: '/', shows: says('account.roleTitle') },
+  { name: 'student-details', reach: choose('student'), shows: says('account.aboutYouText') },
   {
     name: 'student-week',
     async reach(page, t) {
@@ -43,7 +36,7 @@ const studentSetup = [
       await page.getByRole('radio', { name: /Sant Pere/ }).click();
       await tap('common.continue')(page, t);
     },
-    shows: words('account.yourWeekText'),
+    shows: says('account.yourWeekText'),
   },
   {
     name: 'student-documents',
@@ -51,12 +44,12 @@ const studentSetup = [
       await page.getByRole('checkbox').first().click();
       await tap('common.continue', 'account.submit')(page, t);
     },
-    shows: words('account.documentsText'),
+    shows: says('account.documentsText'),
   },
 ];
 
 const businessSetup = [
-  { name: 'business-identity', route: '/', reach: tap('common.continue'), shows: words('account.taxId') },
+  { name: 'business-identity', route: '/', reach: tap('common.continue'), shows: says('account.taxId') },
   {
     name: 'business-contact',
     async reach(page, t) {
@@ -65,36 +58,36 @@ const businessSetup = [
       await page.getByRole('radio').first().click();
       await tap('common.continue')(page, t);
     },
-    shows: words('account.whereaboutsText'),
+    shows: says('account.whereaboutsText'),
   },
 ];
 
 const studentScreens = [
   { name: 'messages', route: '/messages', shows: () => BUSINESS },
-  { name: 'chat', reach: (page) => page.getByTestId('thread').click(), shows: words('chat.unreadDivider') },
+  { name: 'chat', reach: (page) => page.getByTestId('thread').click(), shows: says('chat.unreadDivider') },
   { name: 'profile', route: '/profile', shows: () => STUDENT },
-  { name: 'language', reach: tap('account.language'), shows: words('account.phoneLanguage') },
+  { name: 'language', reach: tap('account.language'), shows: says('account.phoneLanguage') },
   {
     name: 'delete',
     reach: tap('common.close', 'account.deleteAccount'),
-    shows: words('account.deleteStudent'),
+    shows: says('account.deleteStudent'),
   },
   {
     name: 'hidden-chats',
     reach: tap('common.close', 'account.hiddenChats'),
-    shows: words('chat.emptyHidden'),
+    shows: says('chat.emptyHidden'),
   },
   {
     name: 'password',
     reach: tap('common.back', 'account.changePassword', 'common.save'),
-    shows: words('account.newPassword'),
+    shows: says('account.newPassword'),
   },
-  { name: 'edit-student', reach: tap('common.back', 'account.editProfile'), shows: words('account.save') },
+  { name: 'edit-student', reach: tap('common.back', 'account.editProfile'), shows: says('account.save') },
 ];
 
 const businessScreens = [
   { name: 'business', route: '/business', shows: () => REASON },
-  { name: 'edit-business', reach: tap('account.fixIt'), shows: words('account.resubmit') },
+  { name: 'edit-business', reach: tap('account.fixIt'), shows: says('account.resubmit') },
 ];
 
 for (const phone of PHONES) {

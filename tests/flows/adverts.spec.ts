@@ -1,7 +1,6 @@
 import { checkScreen, expect, newBusiness, ok, publishAdvert, test } from './support';
+import { button, field } from './support/accountSteps';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 const pay = (page) => field(page, 'Gross pay per hour (€)');
 const ownAdverts = async (business) => (await ok(business.get('/me/adverts'))).items;
 

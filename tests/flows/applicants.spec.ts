@@ -1,7 +1,6 @@
 import { applicationAt, newPair } from '../../backend/tests/support/hiring';
 import { expect, newStudent, ok, signInReviewer, test } from './support';
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { button } from './support/accountSteps';
 
 test('a business narrows its applicants and rejects one, who keeps her CV and week to herself', async ({
   server,

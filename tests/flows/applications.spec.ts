@@ -14,11 +14,11 @@ import {
   signInReviewer,
   test,
 } from './support';
+import { button } from './support/accountSteps';
 
 const QUESTIONS = ['Have you made coffee before?', 'When can you start?'];
 const ANSWERS = ['Two summers in Girona', 'Next Monday'];
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const sheet = (page) => page.getByRole('dialog');
 const applicationsOf = async (user) => (await ok(user.get('/applications'))).items;
 

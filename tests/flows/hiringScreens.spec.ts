@@ -1,6 +1,6 @@
 import { moveTo } from '../../backend/tests/support/hiring';
 import { newBusiness, newStudent, ok, publishAdvert, test } from './support';
-import { checkScreens, checkStates, PHONES } from './support/screens';
+import { checkScreens, checkStates, PHONES, says, tap } from './support/screens';
 
 const STUDENT = 'Maria de les Mercès Castellarnauvillavicenciomontserrat i Puigdomènech';
 const BUSINESS = 'Cooperativa Gastronòmica de l’Antiga Esquerra de l’Eixample';
@@ -35,21 +35,6 @@ async function hiringScene(server) {
   await ok(student.post('/blocks', { blockedId: (await newBusiness(server, { name: BUSINESS })).id }));
   return { business, student, applicationId: latest.id, openAdvert: await post(TITLE) };
 }
-
-/** Taps the buttons with these labels in turn: the last of each name, which is a sheet's if one is open. */
-const tap =
-  (...keys) =>
-  async (page, t) => {
-    for (const key of keys)
-      await page
-        .getByRole('button', { name: t(key), exact: true })
-        .last()
-        .click();
-  };
-const says =
-  (key, values = undefined) =>
-  (t) =>
-    t(key, values);
 
 const businessScreens = ({ applicationId }) => [
   { name: 'adverts', route: '/adverts', shows: says('desk.adverts.untitled') },

@@ -1,6 +1,7 @@
 import { I18n } from 'i18n-js';
 
 import { catalogues } from '../../../locales/catalogues';
+import { button } from './accountSteps';
 import { checkScreen, expect } from './index';
 
 const i18n = new I18n(catalogues);
@@ -16,7 +17,16 @@ export const PHONES = [
   { language: 'ca', viewport: { width: 390, height: 844 }, textScale: 1.5 },
 ];
 
-export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+/** Taps the buttons with these labels in turn: the last of each name, which is a sheet's if one is open. */
+export const tap =
+  (...keys) =>
+  async (page, t) => {
+    for (const key of keys) await button(page, t(key)).last().click();
+  };
+
+export const says = (key) => (t) => t(key);
+
+const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
 /** A phone's text setting scales words and leaves icons, spacing and the tab bar alone. */
 const enlargeText = (page, scale) =>
