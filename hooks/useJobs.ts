@@ -13,9 +13,12 @@ import { useWrite } from './useWrite';
 
 const NO_FILTERS: JobFilters = {};
 
+export type FilterEdit = (current: JobFilters) => JobFilters;
+
 export function useJobFilters() {
-  const [filters, store] = useStored('jobFilters', NO_FILTERS);
-  return [filters, (next: JobFilters) => store(tidyFilters(next))] as const;
+  const [filters, , update] = useStored('jobFilters', NO_FILTERS);
+  const edit = (change: FilterEdit) => update((current) => tidyFilters(change(current)));
+  return [filters, edit] as const;
 }
 
 export function useJobSearch(filters: JobFilters) {

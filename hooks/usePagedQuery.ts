@@ -6,9 +6,9 @@ import type { QueryRoot } from './queryKeys';
 
 export type PagedQuery = {
   error: unknown;
-  hasNextPage: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
+  /** Does nothing on the last page. */
   fetchNextPage: () => Promise<unknown>;
   refetch: () => Promise<unknown>;
 };
@@ -41,12 +41,18 @@ export function usePagedQuery<P extends Page<{ id: string }>>({
     error,
     dataUpdatedAt,
     isPlaceholderData,
-    hasNextPage,
     isFetchingNextPage,
     isFetchNextPageError,
-    fetchNextPage,
+    fetchNextPage: fetchMore,
     refetch,
   } = query;
+  async function fetchNextPage() {
+    if (!data?.pages.at(-1)?.nextCursor) return;
+    // Cancelling a refresh would leave the earlier pages stale, so wait for it and then ask again.
+    const after = await fetchMore({ cancelRefetch: false });
+    if (after.hasNextPage && !after.error && after.data?.pages.length === data.pages.length)
+      await fetchMore({ cancelRefetch: false });
+  }
   // An item whose sort key changed can come again on a later page.
   const items: P['items'] | undefined = data && [
     ...new Map(data.pages.flatMap((page) => page.items).map((item) => [item.id, item])).values(),
@@ -57,7 +63,6 @@ export function usePagedQuery<P extends Page<{ id: string }>>({
     error,
     dataUpdatedAt,
     isPlaceholderData,
-    hasNextPage,
     isFetchingNextPage,
     isFetchNextPageError,
     fetchNextPage,

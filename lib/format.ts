@@ -1,14 +1,17 @@
 import { daysBetween, toCityTime, weekDayOf } from '@/domain/cityTime';
-import type { WeekRange } from '@/domain/week';
+import { WEEK_DAYS, type WeekRange } from '@/domain/week';
 
-import type { TextKey, Translate } from './i18n';
+import type { Translate } from './i18n';
 
 type Moment = string | number | Date;
 
 /** Dates and times are Barcelona's, on a 24-hour clock, wherever the phone is. */
 export function formatterFor(t: Translate) {
   const decimal = (digits: string) => (t.language === 'en' ? digits : digits.replace('.', ','));
-  const weekDay = (length: string) => (day: number) => t(`common.${length}.d${day}` as TextKey);
+  const weekDay = (length: 'day' | 'dayShort') => {
+    const names = WEEK_DAYS.map((day) => t(`common.${length}.d${day}`));
+    return (day: number) => names[day]!;
+  };
   const dayShort = weekDay('dayShort');
   const calendar = new Intl.DateTimeFormat(t.language === 'en' ? 'en-GB' : t.language, {
     timeZone: 'UTC',

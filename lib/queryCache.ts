@@ -1,15 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type InfiniteData, QueryClient } from '@tanstack/react-query';
+import { type DehydrateOptions, type InfiniteData, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
 import { asProblem } from './transport';
 
 const KEY = 'queries';
+const SAVE_DELAY_MS = 400;
 const KEEP_MS = 21 * 24 * 60 * 60 * 1000;
 // Android cannot read back a row of more than about 2 MB, and a character may take three bytes.
 const MAX_CHARACTERS = 600_000;
@@ -58,6 +59,11 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+const dehydrateOptions: DehydrateOptions = {
+  shouldDehydrateMutation: () => false,
+  shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined,
+};
+
 let stopSaving: (() => void) | undefined;
 
 /** Restores this account's cache, then saves every query that has data and `meta: { persist: true }`. */
@@ -66,7 +72,7 @@ export async function openQueryCache(userId: string) {
   const persister = createAsyncStoragePersister({
     key: KEY,
     serialize,
-    throttleTime: 300,
+    throttleTime: 0,
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       removeItem: (key) => AsyncStorage.removeItem(key),
@@ -78,15 +84,18 @@ export async function openQueryCache(userId: string) {
   await persistQueryClientRestore({ ...options, maxAge: KEEP_MS }).catch(() => undefined);
   // The app may have been killed before its last change was saved.
   await queryClient.invalidateQueries({ refetchType: 'none' });
-  const unsubscribe = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateMutation: () => false,
-      shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined,
-    },
+  let waiting: ReturnType<typeof setTimeout> | undefined;
+  function save() {
+    waiting = undefined;
+    void persistQueryClientSave({ ...options, dehydrateOptions });
+  }
+  // The library's own subscription saves at once, ahead of drawing the change.
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === 'updated' || type === 'removed') waiting ??= setTimeout(save, SAVE_DELAY_MS);
   });
   stopSaving = () => {
     open = false;
+    clearTimeout(waiting);
     unsubscribe();
   };
 }

@@ -4,11 +4,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { jobLooks } from '@/constants/jobLooks';
-import { corner, space, TOUCH_TARGET } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { activeGroups, toggled, withoutGroup } from '@/domain/jobFilters';
-import { JOB_TYPES } from '@/domain/jobTypes';
+import { JOB_TYPES, type JobType } from '@/domain/jobTypes';
 import { WEEK_DAYS } from '@/domain/week';
-import { useWeekWords } from '@/hooks/useWeekWords';
+import { useFormat } from '@/hooks/useFormat';
+import type { FilterEdit } from '@/hooks/useJobs';
 import { useT } from '@/lib/i18n';
 
 import { ActiveFilters } from './ActiveFilters';
@@ -27,30 +28,56 @@ function Sideways({ children }: { children: ReactNode }) {
   );
 }
 
-type Props = FilterProps & { panelOpen: boolean; onTogglePanel: () => void };
+type Editing = { onEdit: (change: FilterEdit) => void };
+// Each chip gets only its own values, so a tap draws again only those that change.
+type ChipProps = Editing & { count: number | undefined; chosen: boolean };
+
+function DayChip({ day, count, chosen, onEdit }: ChipProps & { day: number }) {
+  const format = useFormat();
+  return (
+    <Chip
+      column
+      label={format.dayShort(day)}
+      spokenLabel={count === undefined ? format.day(day) : `${format.day(day)}, ${count}`}
+      count={count}
+      chosen={chosen}
+      onPress={() => onEdit((filters) => ({ ...filters, day: toggled(filters.day, day) }))}
+    />
+  );
+}
+
+function TypeChip({ type, count, chosen, onEdit }: ChipProps & { type: JobType }) {
+  const t = useT();
+  return (
+    <Chip
+      pill
+      emoji={jobLooks[type].emoji}
+      label={t(`common.jobType.${type}`)}
+      count={count}
+      chosen={chosen}
+      onPress={() => onEdit((filters) => ({ ...filters, type: toggled(filters.type, type) }))}
+    />
+  );
+}
+
+type Props = Editing & Omit<FilterProps, 'onChange'> & { panelOpen: boolean; onTogglePanel: () => void };
 
 /** The filters that stay in sight above the list. */
-export function FilterBar({ filters, facets, onChange, panelOpen, onTogglePanel }: Props) {
+export function FilterBar({ filters, facets, onEdit, panelOpen, onTogglePanel }: Props) {
   const t = useT();
-  const words = useWeekWords();
   const active = activeGroups(filters).length;
   return (
     <View style={styles.bar}>
       <View style={styles.days}>
-        {WEEK_DAYS.map((day) => {
-          const count = facets && (facets.day[day] ?? 0);
-          return (
-            <Chip
-              key={day}
-              label={words.dayShort(day)}
-              spokenLabel={count === undefined ? words.day(day) : `${words.day(day)}, ${count}`}
-              count={count}
-              chosen={!!filters.day?.includes(day)}
-              onPress={() => onChange({ ...filters, day: toggled(filters.day, day) })}
-              style={styles.day}
-            />
-          );
-        })}
+        {WEEK_DAYS.map((day) => (
+          <DayChip
+            key={day}
+            day={day}
+            count={facets && (facets.day[day] ?? 0)}
+            chosen={!!filters.day?.includes(day)}
+            onEdit={onEdit}
+          />
+        ))}
       </View>
       <Sideways>
         <Chip
@@ -58,17 +85,15 @@ export function FilterBar({ filters, facets, onChange, panelOpen, onTogglePanel 
           label={t('jobs.filters.allTypes')}
           count={facets?.without.type}
           chosen={!filters.type}
-          onPress={() => onChange(withoutGroup(filters, 'type'))}
+          onPress={() => onEdit((current) => withoutGroup(current, 'type'))}
         />
         {JOB_TYPES.map((type) => (
-          <Chip
-            pill
+          <TypeChip
             key={type}
-            emoji={jobLooks[type].emoji}
-            label={t(`common.jobType.${type}`)}
+            type={type}
             count={facets && (facets.type[type] ?? 0)}
             chosen={!!filters.type?.includes(type)}
-            onPress={() => onChange({ ...filters, type: toggled(filters.type, type) })}
+            onEdit={onEdit}
           />
         ))}
       </Sideways>
@@ -84,12 +109,12 @@ export function FilterBar({ filters, facets, onChange, panelOpen, onTogglePanel 
           label={t('jobs.filters.fitsMe')}
           count={facets?.fitsMe}
           chosen={!!filters.fitsMe}
-          onPress={() => onChange({ ...filters, fitsMe: !filters.fitsMe })}
+          onPress={() => onEdit((current) => ({ ...current, fitsMe: !current.fitsMe }))}
           style={styles.fits}
         />
       </View>
       <Sideways>
-        <ActiveFilters filters={filters} onChange={onChange} />
+        <ActiveFilters filters={filters} onChange={(next) => onEdit(() => next)} />
       </Sideways>
     </View>
   );
@@ -98,15 +123,6 @@ export function FilterBar({ filters, facets, onChange, panelOpen, onTogglePanel 
 const styles = StyleSheet.create({
   bar: { gap: space.sm },
   days: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.gutter },
-  day: {
-    flex: 1,
-    flexDirection: 'column',
-    gap: 0,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET + 2,
-    paddingHorizontal: 0,
-    borderRadius: corner.control,
-  },
   sideways: { flexGrow: 0 },
   pills: { gap: space.sm, paddingHorizontal: space.gutter },
   controls: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.gutter },

@@ -9,7 +9,7 @@ import { Txt } from '@/components/ui/Txt';
 import { colors, corner, space } from '@/constants/theme';
 import type { Job, JobFilters } from '@/domain/api/adverts';
 import { useCityNow } from '@/hooks/useCityNow';
-import { useJobFilters, useJobSearch } from '@/hooks/useJobs';
+import { type FilterEdit, useJobFilters, useJobSearch } from '@/hooks/useJobs';
 import { useMe } from '@/hooks/useMe';
 import { useT } from '@/lib/i18n';
 
@@ -23,21 +23,19 @@ export function JobsScreen() {
   const t = useT();
   const student = useMe()?.student;
   const now = useCityNow();
-  const [filters, setFilters] = useJobFilters();
+  const [filters, editFilters] = useJobFilters();
   const search = useJobSearch(filters);
   const [panelOpen, setPanelOpen] = useState(false);
   const list = useRef<FlashListRef<Job>>(null);
   const total = search.firstPage?.total;
 
   const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
-  const filtering = {
-    filters,
-    facets: search.firstPage?.facets,
-    onChange: (next: JobFilters) => {
-      setFilters(next);
-      toTop();
-    },
+  const edit = (change: FilterEdit) => {
+    editFilters(change);
+    toTop();
   };
+  const facets = search.firstPage?.facets;
+  const filtering = { filters, facets, onChange: (next: JobFilters) => edit(() => next) };
   const togglePanel = () => {
     setPanelOpen(!panelOpen);
     toTop();
@@ -53,7 +51,13 @@ export function JobsScreen() {
 
   return (
     <Screen scroll={false} header={<PageTitle title={t('common.tab.jobs')} action={tally} />}>
-      <FilterBar {...filtering} panelOpen={panelOpen} onTogglePanel={togglePanel} />
+      <FilterBar
+        filters={filters}
+        facets={facets}
+        onEdit={edit}
+        panelOpen={panelOpen}
+        onTogglePanel={togglePanel}
+      />
       <PagedList
         ref={list}
         testID="job-list"

@@ -5,30 +5,34 @@ import { Txt } from '@/components/ui/Txt';
 import { statusLooks } from '@/constants/statusLooks';
 import { colors, corner } from '@/constants/theme';
 import type { DayFit } from '@/domain/fit';
-import { useWeekWords } from '@/hooks/useWeekWords';
+import { useFormat } from '@/hooks/useFormat';
 
 const looks = {
-  none: { fill: colors.field, ink: colors.muted, icon: null },
-  fits: { fill: colors.brand, ink: colors.onDark, icon: 'checkmark' },
-  clash: { fill: statusLooks.applied.tile, ink: colors.amber, icon: 'close' },
+  none: { ink: colors.muted, icon: null },
+  fits: { ink: colors.onDark, icon: 'checkmark' },
+  clash: { ink: colors.amber, icon: 'close' },
 } as const;
+
+function DayMark({ name, fit }: { name: string; fit: DayFit }) {
+  const { ink, icon } = looks[fit];
+  return (
+    <View style={[styles.day, styles[fit]]}>
+      <Txt kind="tiny" color={ink} maxFontSizeMultiplier={1.2}>
+        {name}
+      </Txt>
+      {icon && <Icon name={icon} size={13} color={ink} />}
+    </View>
+  );
+}
 
 /** A tick or a cross for each day with a shift. The card speaks the same in words. */
 export function WeekStrip({ days }: { days: DayFit[] }) {
-  const words = useWeekWords();
+  const { dayShort } = useFormat();
   return (
     <View style={styles.strip}>
-      {days.map((fit, day) => {
-        const { fill, ink, icon } = looks[fit];
-        return (
-          <View key={day} style={[styles.day, { backgroundColor: fill }]}>
-            <Txt kind="tiny" color={ink} maxFontSizeMultiplier={1.2}>
-              {words.dayShort(day)}
-            </Txt>
-            {icon && <Icon name={icon} size={13} color={ink} />}
-          </View>
-        );
-      })}
+      {days.map((fit, day) => (
+        <DayMark key={day} name={dayShort(day)} fit={fit} />
+      ))}
     </View>
   );
 }
@@ -36,4 +40,7 @@ export function WeekStrip({ days }: { days: DayFit[] }) {
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: 3 },
   day: { flex: 1, minHeight: 34, alignItems: 'center', justifyContent: 'center', borderRadius: corner.tag },
+  none: { backgroundColor: colors.field },
+  fits: { backgroundColor: colors.brand },
+  clash: { backgroundColor: statusLooks.applied.tile },
 });

@@ -10,6 +10,8 @@ type Props = {
   onPress: () => void;
   /** A round white filter pill, instead of a form chip. */
   pill?: boolean;
+  /** One of a row that shares the screen's width, with its count under its label. */
+  column?: boolean;
   emoji?: string;
   count?: number;
   role?: 'checkbox' | 'radio';
@@ -22,6 +24,7 @@ export function Chip({
   chosen,
   onPress,
   pill,
+  column,
   emoji,
   count,
   role = 'checkbox',
@@ -29,6 +32,8 @@ export function Chip({
   style,
 }: Props) {
   const ink = chosen ? colors.onDark : colors.secondary;
+  // A column can't grow with its text.
+  const largest = column ? 1.2 : undefined;
   return (
     <Pressable
       role={role}
@@ -38,16 +43,17 @@ export function Chip({
       style={({ pressed }) => [
         styles.chip,
         pill && styles.pill,
+        column && styles.column,
         chosen && styles.chosen,
         pressed && { opacity: 0.85 },
         style,
       ]}
     >
-      <Txt kind="label" color={ink} style={styles.label}>
+      <Txt kind="label" color={ink} center maxFontSizeMultiplier={largest} style={styles.label}>
         {emoji ? `${emoji} ${label}` : label}
       </Txt>
       {count !== undefined && (
-        <Txt kind="tiny" color={chosen ? ink : colors.muted}>
+        <Txt kind="tiny" color={chosen ? ink : colors.muted} maxFontSizeMultiplier={largest}>
           {count}
         </Txt>
       )}
@@ -71,6 +77,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   pill: { borderRadius: corner.round, backgroundColor: colors.card },
+  column: {
+    flex: 1,
+    flexDirection: 'column',
+    gap: 0,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    borderRadius: corner.control,
+  },
   chosen: { backgroundColor: colors.brand, borderColor: colors.brand },
   label: { flexShrink: 1 },
 });

@@ -21,12 +21,9 @@ type Props<T> = Omit<FlashListProps<T>, 'data'> & {
 const Gap = () => <View style={styles.gap} />;
 
 export function PagedList<T>({ query, rows, empty, ...list }: Props<T>) {
+  const { error, isFetchingNextPage, isFetchNextPageError, fetchNextPage, refetch } = query;
   const [pulled, setPulled] = useState(false);
-  const unloaded = query.error ? (
-    <LoadFailure error={query.error} onRetry={query.refetch} />
-  ) : (
-    <Placeholders />
-  );
+  const unloaded = error ? <LoadFailure error={error} onRetry={refetch} /> : <Placeholders />;
   return (
     <>
       <KeepMeasured />
@@ -35,9 +32,9 @@ export function PagedList<T>({ query, rows, empty, ...list }: Props<T>) {
         data={rows}
         ListEmptyComponent={rows ? empty : unloaded}
         ListFooterComponent={
-          query.isFetchNextPageError ? (
-            <LoadFailure error={query.error} onRetry={query.fetchNextPage} />
-          ) : query.isFetchingNextPage ? (
+          isFetchNextPageError ? (
+            <LoadFailure error={error} onRetry={fetchNextPage} />
+          ) : isFetchingNextPage ? (
             <ActivityIndicator aria-hidden color={colors.brand} style={styles.more} />
           ) : null
         }
@@ -45,14 +42,14 @@ export function PagedList<T>({ query, rows, empty, ...list }: Props<T>) {
         contentContainerStyle={styles.content}
         showsVerticalScrollIndicator={false}
         maintainVisibleContentPosition={{ disabled: true }}
+        // About a card beyond each edge: every row that is drawn ahead delays a new list.
+        drawDistance={200}
         onEndReachedThreshold={1}
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-        }}
+        onEndReached={fetchNextPage}
         refreshing={pulled}
         onRefresh={() => {
           setPulled(true);
-          void query.refetch().finally(() => setPulled(false));
+          void refetch().finally(() => setPulled(false));
         }}
         {...list}
       />
