@@ -6,10 +6,10 @@ export function setBit(bits: Bits, seat: number, on: boolean): void {
   else bits[seat >> 5]! &= ~(1 << seat);
 }
 
-/** Four sets to a pass, to write the target less often. */
+/** Takes at least one set. Four go to a pass, to write the target less often. */
 export function unite(target: Bits, sets: readonly Bits[]): Bits {
-  target.fill(0);
-  for (let at = 0; at < sets.length; at += 4) {
+  target.set(sets[0]!);
+  for (let at = 1; at < sets.length; at += 4) {
     const a = sets[at]!;
     const b = sets[at + 1] ?? a;
     const c = sets[at + 2] ?? a;
@@ -30,7 +30,7 @@ export function subtract(target: Bits, a: Bits, b: Bits): Bits {
   return target;
 }
 
-function onesIn(word: number): number {
+export function onesIn(word: number): number {
   const pairs = (word - ((word >>> 1) & 0x55555555)) | 0;
   const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
   return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;

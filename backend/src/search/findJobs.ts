@@ -23,7 +23,7 @@ type Scale = { at: (seat: number) => number; topIn: (word: number) => number };
 
 const flatScale = (rank: number): Scale => ({ at: () => rank, topIn: () => rank });
 
-/** Goes from the last seat down. Later seats are mostly newer, so the page fills early and the rest is skipped. */
+/** Goes from the last seat down. Later words are mostly newer, so the page fills early and the rest is skipped. */
 function offerAll({ latestIn, timeAt, jobAt }: Seating, ranking: Ranking, seats: Bits, scale: Scale): void {
   for (let word = seats.length - 1; word >= 0; word--) {
     if (seats[word] === 0 || !ranking.hasRoomFor(scale.topIn(word), latestIn[word]!)) continue;
@@ -37,7 +37,7 @@ function offerAll({ latestIn, timeAt, jobAt }: Seating, ranking: Ranking, seats:
 }
 
 export function findJobs(seating: Seating, query: JobQuery, seeker: Seeker): FoundJobs {
-  const { table, spansAt, centsAt, topCentsIn, jobAt } = seating;
+  const { table, shifts, centsAt, topCentsIn, jobAt } = seating;
   const freeTime = seeker.availability && new FreeTime(seeker.availability);
   const selection = new Selection(seating, query, freeTime, seeker.hiddenOwners);
   const { matches, fitting } = selection;
@@ -49,7 +49,7 @@ export function findJobs(seating: Seating, query: JobQuery, seeker: Seeker): Fou
   } else if (query.sort === 'fit' && freeTime) {
     offerAll(seating, ranking, intersect(table.borrow(), matches, fitting), flatScale(100));
     if (!ranking.isFull) {
-      const partial: Scale = { at: (seat) => freeTime.percentOf(spansAt[seat]!), topIn: () => 99 };
+      const partial: Scale = { at: (seat) => freeTime.percentOf(shifts, seat), topIn: () => 99 };
       offerAll(seating, ranking, subtract(table.borrow(), matches, fitting), partial);
     }
   } else {
@@ -59,7 +59,7 @@ export function findJobs(seating: Seating, query: JobQuery, seeker: Seeker): Fou
   const page = ranking.best.slice(0, query.limit);
   return {
     itemsJson: page.map(({ seat, id }) =>
-      jobJson(jobAt[seat]!, freeTime && freeTime.percentOf(spansAt[seat]!), seeker.appliedTo.includes(id)),
+      jobJson(jobAt[seat]!, freeTime && freeTime.percentOf(shifts, seat), seeker.appliedTo.includes(id)),
     ),
     total: selection.total,
     next: ranking.isFull ? page.at(-1) : undefined,

@@ -1,7 +1,7 @@
 import { coveredPercent } from '../../../domain/fit';
 import { DAY_MINUTES, SLOT_MINUTES, toMinutes, WEEK_DAYS, type WeekRange } from '../../../domain/week';
-import { type Bits, type BitTable, forEachSeat, intersect, setBit, subtract, unite } from './bits';
-import type { WeekSpans } from './listedJob';
+import { type Bits, type BitTable, forEachSeat, setBit, subtract, unite } from './bits';
+import type { ShiftTable } from './shiftTable';
 
 const WEEK_SLOTS = (WEEK_DAYS.length * DAY_MINUTES) / SLOT_MINUTES;
 /** Runs of 1, 2, 4, 8 and 16 half hours. */
@@ -24,12 +24,13 @@ export class FreeTime {
     return this.before[slot + 1]! > this.before[slot]!;
   }
 
-  percentOf(spans: WeekSpans): number {
+  percentOf(shifts: ShiftTable, seat: number): number {
+    const { cells } = shifts;
     let covered = 0;
     let total = 0;
-    for (let at = 0; at < spans.length; at += 2) {
-      covered += this.freeUntil(spans[at + 1]!) - this.freeUntil(spans[at]!);
-      total += spans[at + 1]! - spans[at]!;
+    for (let at = shifts.from(seat), until = shifts.until(seat); at < until; at += 2) {
+      covered += this.freeUntil(cells[at + 1]!) - this.freeUntil(cells[at]!);
+      total += cells[at + 1]! - cells[at]!;
     }
     return coveredPercent(covered, total);
   }
@@ -41,11 +42,10 @@ export class FreeTime {
 }
 
 /** Whether the advert has so few minutes in some half hour that missing them still rounds to 100%. */
-function canRoundUp(spans: WeekSpans): boolean {
+function canRoundUp(shifts: ShiftTable, seat: number): boolean {
   let total = 0;
   let smallest = SLOT_MINUTES;
-  for (let at = 0; at < spans.length; at += 2) {
-    const [start, end] = [spans[at]!, spans[at + 1]!];
+  shifts.forEach(seat, (start, end) => {
     total += end - start;
     smallest = Math.min(
       smallest,
@@ -53,7 +53,7 @@ function canRoundUp(spans: WeekSpans): boolean {
       SLOT_MINUTES - (start % SLOT_MINUTES),
       end % SLOT_MINUTES || SLOT_MINUTES,
     );
-  }
+  });
   return coveredPercent(total - smallest, total) === 100;
 }
 
@@ -64,24 +64,23 @@ export class FitSets {
 
   constructor(
     private readonly table: BitTable,
-    private readonly spansAt: readonly WeekSpans[],
+    private readonly shifts: ShiftTable,
   ) {
     this.runs = table.reserve(RUN_LEVELS * WEEK_SLOTS);
     this.rounders = table.reserve(1);
   }
 
   mark(seat: number, on: boolean): void {
-    const spans = this.spansAt[seat]!;
-    setBit(this.table.row(this.rounders), seat, on && canRoundUp(spans));
-    for (let at = 0; at < spans.length; at += 2) {
-      const first = Math.floor(spans[at]! / SLOT_MINUTES);
-      const end = Math.ceil(spans[at + 1]! / SLOT_MINUTES);
+    setBit(this.table.row(this.rounders), seat, on && canRoundUp(this.shifts, seat));
+    this.shifts.forEach(seat, (start, end) => {
+      const first = Math.floor(start / SLOT_MINUTES);
+      const after = Math.ceil(end / SLOT_MINUTES);
       for (let level = 0; level < RUN_LEVELS; level++) {
-        for (let slot = Math.max(0, first + 1 - (1 << level)); slot < end; slot++) {
+        for (let slot = Math.max(0, first + 1 - (1 << level)); slot < after; slot++) {
           setBit(this.run(level, slot), seat, on);
         }
       }
-    }
+    });
   }
 
   /** Those of `candidates` whose overlap is 100%. */
@@ -96,8 +95,8 @@ export class FitSets {
       busyRuns.push(this.run(level, lastRun));
     }
     const clashing = unite(this.table.borrow(), busyRuns);
-    forEachSeat(intersect(this.table.borrow(), clashing, this.table.row(this.rounders)), (seat) => {
-      setBit(clashing, seat, freeTime.percentOf(this.spansAt[seat]!) < 100);
+    forEachSeat(this.table.row(this.rounders), (seat) => {
+      setBit(clashing, seat, freeTime.percentOf(this.shifts, seat) < 100);
     });
     return subtract(clashing, candidates, clashing);
   }

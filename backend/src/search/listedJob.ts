@@ -1,5 +1,4 @@
 import type { Job } from '../../../domain/api/adverts';
-import { DAY_MINUTES, toMinutes, type WeekRange } from '../../../domain/week';
 
 /** A live advert of a verified business, without what depends on who is looking. */
 export type ListedJob = Omit<Job, 'overlapPct' | 'applied'>;
@@ -15,12 +14,3 @@ export function toSeatedJob(job: ListedJob): SeatedJob {
 /** The JSON of a `Job`. */
 export const jobJson = ({ jsonTail }: SeatedJob, overlapPct: number | null, applied: boolean) =>
   `{"overlapPct":${overlapPct},"applied":${applied},${jsonTail}`;
-
-/** Start, end, start, end… in minutes from Monday 00:00. */
-export type WeekSpans = readonly number[];
-
-export const toWeekSpans = (ranges: readonly WeekRange[]): WeekSpans =>
-  ranges.flatMap(({ day, start, end }) => [
-    day * DAY_MINUTES + toMinutes(start),
-    day * DAY_MINUTES + toMinutes(end),
-  ]);

@@ -45,7 +45,7 @@ export class Selection {
     if (type?.length) this.what = this.anyOf(type.map((each) => seating.ofType(each)));
     if (neighbourhood?.length) {
       const chosen = neighbourhood.flatMap((area) => MEMBERS.get(area)!);
-      this.where = this.anyOf(chosen.map(({ code }) => seating.inNeighbourhood(code)));
+      this.where = seating.inNeighbourhoods(chosen.map(({ code }) => code));
     }
     if (filters.fitsMe) this.fit = this.fitting;
     this.matches = this.allOf(this.when, this.where, this.what, this.fit);
@@ -72,7 +72,7 @@ export class Selection {
     return (
       `{"day":${byDay(this.startsByDay.map((starts) => countShared(anyTime, starts)))},` +
       `"type":${byType(JOB_TYPES.map((type) => countShared(anyType, seating.ofType(type))))},` +
-      `"neighbourhood":${byArea(seating.tallyByNeighbourhood(anywhere, without.neighbourhood))},` +
+      `"neighbourhood":${byArea(seating.tallyByNeighbourhood(anywhere))},` +
       `"start":${byPreset(PRESET_RANGES.map(startingIn))},` +
       `"fitsMe":${countShared(anyFit, this.fitting)},"without":${JSON.stringify(without)}}`
     );

@@ -1,7 +1,7 @@
 import { START_PRESETS } from '../../../domain/api/adverts';
 import { DAY_MINUTES, toMinutes, WEEK_DAYS } from '../../../domain/week';
 import { type Bits, type BitTable, forEachSeat, setBit, unite } from './bits';
-import type { WeekSpans } from './listedJob';
+import type { ShiftTable } from './shiftTable';
 
 /** Inclusive bounds on a shift's start, in minutes of the day. */
 export type StartRange = { from: number; to: number };
@@ -40,19 +40,18 @@ export class StartSets {
 
   constructor(
     private readonly table: BitTable,
-    private readonly spansAt: readonly WeekSpans[],
+    private readonly shifts: ShiftTable,
   ) {
     this.firstRow = table.reserve((ANY_DAY + 1) * KEPT_RANGES.length);
   }
 
   mark(seat: number, on: boolean): void {
-    const spans = this.spansAt[seat]!;
-    for (let at = 0; at < spans.length; at += 2) {
-      for (const { row } of RANGES_AROUND[spans[at]! % DAY_MINUTES]!) {
-        setBit(this.kept(Math.floor(spans[at]! / DAY_MINUTES), row), seat, on);
+    this.shifts.forEach(seat, (start) => {
+      for (const { row } of RANGES_AROUND[start % DAY_MINUTES]!) {
+        setBit(this.kept(Math.floor(start / DAY_MINUTES), row), seat, on);
         setBit(this.kept(ANY_DAY, row), seat, on);
       }
-    }
+    });
   }
 
   /** The result may be one of the index's own sets: do not change it. */
@@ -71,12 +70,13 @@ export class StartSets {
   /** For a quarter of an hour that the range cuts through. */
   private checkEach(candidates: Bits, day: number, { from, to }: StartRange): Bits {
     const found = this.table.borrow().fill(0);
-    const isWantedStart = (minute: number, at: number) =>
-      at % 2 === 0 &&
+    const isWantedStart = (minute: number) =>
       (day === ANY_DAY || day === Math.floor(minute / DAY_MINUTES)) &&
       from <= minute % DAY_MINUTES &&
       minute % DAY_MINUTES <= to;
-    forEachSeat(candidates, (seat) => setBit(found, seat, this.spansAt[seat]!.some(isWantedStart)));
+    forEachSeat(candidates, (seat) =>
+      this.shifts.forEach(seat, (start) => isWantedStart(start) && setBit(found, seat, true)),
+    );
     return found;
   }
 
