@@ -1,5 +1,13 @@
-/** A set of the index's seats, 32 to a word. Sets that meet in one call have the same length, a multiple of 4. */
-export type Bits = Int32Array;
+/**
+ * A set of the index's seats, 32 to a word. `wide` is the same memory at 64 a time, which halves a pass over it.
+ * Sets that meet in one call have the same length, a multiple of 4.
+ */
+export type Bits = Int32Array & { wide: BigInt64Array };
+
+function emptyBits(words: number): Bits {
+  const bits = new Int32Array(words);
+  return Object.assign(bits, { wide: new BigInt64Array(bits.buffer) });
+}
 
 export function setBit(bits: Bits, seat: number, on: boolean): void {
   if (on) bits[seat >> 5]! |= 1 << seat;
@@ -8,25 +16,28 @@ export function setBit(bits: Bits, seat: number, on: boolean): void {
 
 /** Takes at least one set. Four go to a pass, to write the target less often. */
 export function unite(target: Bits, sets: readonly Bits[]): Bits {
+  const { wide } = target;
   target.set(sets[0]!);
-  for (let at = 1; at < sets.length; at += 4) {
-    const a = sets[at]!;
-    const b = sets[at + 1] ?? a;
-    const c = sets[at + 2] ?? a;
-    const d = sets[at + 3] ?? a;
-    for (let word = 0; word < target.length; word++)
-      target[word]! |= a[word]! | b[word]! | c[word]! | d[word]!;
+  for (let next = 1; next < sets.length; next += 4) {
+    const a = sets[next]!.wide;
+    const b = sets[next + 1]?.wide ?? a;
+    const c = sets[next + 2]?.wide ?? a;
+    const d = sets[next + 3]?.wide ?? a;
+    for (let at = 0; at < wide.length; at++) wide[at]! |= a[at]! | b[at]! | c[at]! | d[at]!;
   }
   return target;
 }
 
-export function intersect(target: Bits, a: Bits, b: Bits): Bits {
-  for (let word = 0; word < target.length; word++) target[word] = a[word]! & b[word]!;
+export function intersect(target: Bits, { wide: a }: Bits, { wide: b }: Bits): Bits {
+  const { wide } = target;
+  for (let at = 0; at < wide.length; at++) wide[at] = a[at]! & b[at]!;
   return target;
 }
 
-export function subtract(target: Bits, a: Bits, b: Bits): Bits {
-  for (let word = 0; word < target.length; word++) target[word] = a[word]! & ~b[word]!;
+export function subtract(target: Bits, { wide: a }: Bits, { wide: b }: Bits): Bits {
+  const { wide } = target;
+  // V8 compiles `^` on these to one instruction, but not `~`.
+  for (let at = 0; at < wide.length; at++) wide[at] = a[at]! & (b[at]! ^ -1n);
   return target;
 }
 
@@ -74,7 +85,7 @@ export class BitTable {
 
   /** Adds empty rows, and gives the number of the first. */
   reserve(count: number): number {
-    return this.rows.push(...Array.from({ length: count }, () => new Int32Array(this.words))) - count;
+    return this.rows.push(...Array.from({ length: count }, () => emptyBits(this.words))) - count;
   }
 
   row(number: number): Bits {
@@ -85,7 +96,7 @@ export class BitTable {
     if (seat >> 5 < this.words) return;
     this.words = 4 * Math.ceil((this.words * 1.0625 + 1) / 4);
     this.rows = this.rows.map((row) => {
-      const longer = new Int32Array(this.words);
+      const longer = emptyBits(this.words);
       longer.set(row);
       return longer;
     });
@@ -94,7 +105,7 @@ export class BitTable {
 
   /** A set to overwrite, valid until `reclaim`. */
   borrow(): Bits {
-    return (this.scratch[this.lent++] ??= new Int32Array(this.words));
+    return (this.scratch[this.lent++] ??= emptyBits(this.words));
   }
 
   reclaim(): void {
