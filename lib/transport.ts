@@ -9,7 +9,13 @@ const GATEWAY_FAILURES = [502, 503, 504];
 
 /** An axios instance for our server, whose successes and failures drive the Offline banner. */
 export function createTransport() {
-  const client = axios.create({ baseURL: API_URL, timeout: 15_000, paramsSerializer: { indexes: null } });
+  const client = axios.create({
+    baseURL: API_URL,
+    timeout: 15_000,
+    paramsSerializer: { indexes: null },
+    // We use no cookies, and in a browser every request would wait for one to be read.
+    withXSRFToken: false,
+  });
   client.interceptors.response.use(
     (response) => {
       markReachable();

@@ -1,12 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '@/components/ui/PagedList';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen } from '@/components/ui/Screen';
-import { Txt } from '@/components/ui/Txt';
-import { colors, corner, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import type { Job, JobFilters } from '@/domain/api/adverts';
 import { useCityNow } from '@/hooks/useCityNow';
 import { type FilterEdit, useJobFilters, useJobSearch } from '@/hooks/useJobs';
@@ -17,6 +16,7 @@ import { FilterBar } from './FilterBar';
 import { FilterPanel } from './FilterPanel';
 import { Freshness } from './Freshness';
 import { JobCard } from './JobCard';
+import { JobTotal } from './JobTotal';
 import { NoJobs } from './NoJobs';
 
 export function JobsScreen() {
@@ -35,25 +35,21 @@ export function JobsScreen() {
     toTop();
   };
   const facets = search.firstPage?.facets;
+  // A new list is drawn first, and the counts on the chips above it straight after.
+  const barFacets = useDeferredValue(facets);
   const filtering = { filters, facets, onChange: (next: JobFilters) => edit(() => next) };
   const togglePanel = () => {
     setPanelOpen(!panelOpen);
     toTop();
   };
 
-  const tally = search.isPlaceholderData ? (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.brand} />
-  ) : total === undefined ? null : (
-    <Txt kind="label" color={colors.brand} testID="job-total" aria-live="polite" style={styles.total}>
-      {t('jobs.count', { count: total })}
-    </Txt>
-  );
+  const tally = total !== undefined && <JobTotal total={total} searching={search.isPlaceholderData} />;
 
   return (
     <Screen scroll={false} header={<PageTitle title={t('common.tab.jobs')} action={tally} />}>
       <FilterBar
         filters={filters}
-        facets={facets}
+        facets={barFacets}
         onEdit={edit}
         panelOpen={panelOpen}
         onTogglePanel={togglePanel}
@@ -80,12 +76,4 @@ export function JobsScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  total: {
-    paddingHorizontal: 10,
-    paddingVertical: 5,
-    borderRadius: corner.round,
-    backgroundColor: colors.field,
-  },
-  header: { gap: space.md },
-});
+const styles = StyleSheet.create({ header: { gap: space.md } });

@@ -126,9 +126,12 @@ test('the old list stays while a search is slow, and a slow answer never replace
   const held = new Promise((resolve) => void page.route(/\/adverts\?day=0$/, (route) => void resolve(route)));
   await option(page, 'Monday').click();
   const slow = await held;
+  const spinner = page.getByRole('progressbar', { name: 'Loading' });
+  await expect(spinner).toBeVisible();
   await expectJobs(page, ALL);
   await option(page, 'Wednesday').click();
   await expectJobs(page, [BARISTA, TUTOR]);
+  await expect(spinner).toBeHidden();
   await slow.continue();
   await expect(page.getByTestId('job-total')).toHaveText('2 jobs');
 });
