@@ -16,11 +16,11 @@ function AdvertOptions({ advertId, onChoose }: Props) {
   const adverts = usePublishedAdverts();
   const option = (label: string, id?: string, count?: number) => (
     <Chip
+      row
       role="radio"
       label={label}
       count={count}
       chosen={id === advertId}
-      style={styles.option}
       onPress={() => onChoose(id)}
     />
   );
@@ -73,5 +73,4 @@ export function AdvertChoice({ advertId, onChoose }: Props) {
 
 const styles = StyleSheet.create({
   above: { marginTop: space.xs, marginBottom: space.md },
-  option: { justifyContent: 'space-between', paddingVertical: space.sm },
 });

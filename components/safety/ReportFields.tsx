@@ -25,10 +25,10 @@ export function ReportFields({ value, onChange, form, withChat }: Props) {
         {REPORT_REASONS.map((reason) => (
           <Chip
             key={reason}
+            row
             role="radio"
             label={t(`desk.safety.reasons.${reason}`)}
             chosen={value.reason === reason}
-            style={{ justifyContent: 'flex-start' }}
             onPress={() => {
               onChange({ ...value, reason });
               form.clear('reason');

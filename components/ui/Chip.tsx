@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, corner, TOUCH_TARGET } from '@/constants/theme';
+import { colors, corner, space, TOUCH_TARGET } from '@/constants/theme';
 
 import { Txt } from './Txt';
 
@@ -12,6 +12,8 @@ type Props = {
   pill?: boolean;
   /** One of a row that shares the screen's width, with its count under its label. */
   column?: boolean;
+  /** One of a list of full-width choices, read from the left. */
+  row?: boolean;
   emoji?: string;
   count?: number;
   role?: 'checkbox' | 'radio';
@@ -25,6 +27,7 @@ export function Chip({
   onPress,
   pill,
   column,
+  row,
   emoji,
   count,
   role = 'checkbox',
@@ -44,12 +47,13 @@ export function Chip({
         styles.chip,
         pill && styles.pill,
         column && styles.column,
+        row && styles.row,
         chosen && styles.chosen,
         pressed && { opacity: 0.85 },
         style,
       ]}
     >
-      <Txt kind="label" color={ink} center maxFontSizeMultiplier={largest} style={styles.label}>
+      <Txt kind="label" color={ink} center={!row} maxFontSizeMultiplier={largest} style={styles.label}>
         {emoji ? `${emoji} ${label}` : label}
       </Txt>
       {count !== undefined && (
@@ -85,6 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     borderRadius: corner.control,
   },
+  row: { justifyContent: 'space-between', paddingVertical: space.sm },
   chosen: { backgroundColor: colors.brand, borderColor: colors.brand },
   label: { flexShrink: 1 },
 });
