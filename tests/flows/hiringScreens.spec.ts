@@ -92,9 +92,11 @@ test('the hiring screens load, fail, recover and stay readable offline', async (
   const { id } = await ok((await newStudent(server)).post('/applications', { advertId, answers: [] }));
   for (const [user, name, route, api, shows] of [
     [business, 'adverts', '/adverts', '/me/adverts', 'No adverts yet'],
+    [author, 'advert-editor', `/advert/${advertId}`, `/adverts/${advertId}`, 'Description'],
     [business, 'applicants', '/applicants', '/applications', 'No applicants yet'],
     [author, 'applicant', `/hiring/${id}`, `/applications/${id}`, 'Test Student'],
     [student, 'applications', '/applications', '/applications', 'No applications yet'],
+    [student, 'blocked', '/blocked', '/blocks', 'You have not blocked anyone'],
   ])
     await checkStates(openApp, user, { name, route, api, shows });
 });
